@@ -1,0 +1,36 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'gifted-charts-core',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+  '@notifee',
+  'uuid',
+];
+
+function createProjectConfig(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/'],
+    modulePathIgnorePatterns: ['<rootDir>/server/.venv/', '<rootDir>/dist/'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    transform: {
+      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.js'],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProjectConfig),
+  // The first render in a test file transpiles React Native when the cache is cold.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,4 @@
+export interface ApiTransport {
+  baseUrl: string;
+  fetch(request: Request): Promise<Response>;
+}
