@@ -1,0 +1,11 @@
+from datetime import UTC, datetime
+
+EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+
+
+def truncate_to_milliseconds(instant: datetime) -> datetime:
+    return instant.replace(microsecond=instant.microsecond // 1000 * 1000)
+
+
+def get_current_time() -> datetime:
+    return truncate_to_milliseconds(datetime.now(UTC))
