@@ -1,0 +1,33 @@
+import { MOODS, type Mood, type Valence } from '@/constants/moods';
+import { SYMPTOMS, WELLNESS_CODES, type SymptomAppearance } from '@/constants/symptoms';
+
+const MOODS_BY_CODE = new Map<string, Mood>(Object.entries(MOODS));
+const APPEARANCES_BY_CODE = new Map<string, SymptomAppearance>([
+  ...Object.entries(SYMPTOMS),
+  ...MOODS_BY_CODE,
+]);
+
+export function isKnownCode(code: string): boolean {
+  return APPEARANCES_BY_CODE.has(code);
+}
+
+/** Accepts mood and symptom codes. An unknown code such as `ear_ache` is labelled "Ear ache". */
+export function getSymptomAppearance(code: string): SymptomAppearance {
+  const appearance = APPEARANCES_BY_CODE.get(code);
+  if (appearance !== undefined) return appearance;
+  const words = code.replace(/[_.-]+/g, ' ').trim();
+  return { label: words.charAt(0).toUpperCase() + words.slice(1), icon: 'tag-outline' };
+}
+
+export function getSymptomLabel(code: string): string {
+  return getSymptomAppearance(code).label;
+}
+
+/** An unknown code is neutral. */
+export function getMoodValence(code: string): Valence {
+  return MOODS_BY_CODE.get(code)?.valence ?? 0;
+}
+
+export function isWellnessCode(code: string): boolean {
+  return WELLNESS_CODES.some((wellnessCode) => wellnessCode === code);
+}

@@ -1,0 +1,24 @@
+import type { EntryFields, Intensity } from '@/lib/records/types';
+
+// A code can be stored in `body` (without an intensity), in `conditionSymptoms` (with one), or in
+// both, because the two fields sync separately. It is one symptom wherever it is stored.
+
+export type SymptomFields = Pick<EntryFields, 'body' | 'conditionSymptoms'>;
+
+export interface LoggedSymptom {
+  code: string;
+  /** Null when the code is only in `body`. */
+  intensity: Intensity | null;
+}
+
+/** Returns each logged code once, wellness codes included. */
+export function listEntrySymptoms({ body, conditionSymptoms }: SymptomFields): LoggedSymptom[] {
+  const symptomsByCode = new Map<string, LoggedSymptom>();
+  for (const code of body) symptomsByCode.set(code, { code, intensity: null });
+  for (const symptom of conditionSymptoms) symptomsByCode.set(symptom.code, symptom);
+  return [...symptomsByCode.values()];
+}
+
+export function findEntrySymptom(fields: SymptomFields, code: string): LoggedSymptom | undefined {
+  return listEntrySymptoms(fields).find((symptom) => symptom.code === code);
+}
