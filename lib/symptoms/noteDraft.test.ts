@@ -1,0 +1,26 @@
+import { isNoteTooLong, mergeNoteDraft } from './noteDraft';
+
+const draft = { date: '2027-02-10', baseNote: 'Tired', text: 'Tired, then better' };
+
+test('the draft replaces an unchanged note', () => {
+  expect(mergeNoteDraft({ ...draft, text: 'Fine' }, 'Tired')).toBe('Fine');
+});
+
+test('keeps both texts when another device changed the note', () => {
+  expect(mergeNoteDraft(draft, 'Saw the doctor')).toBe('Saw the doctor\nTired, then better');
+});
+
+test('does not repeat a stored note that the draft contains', () => {
+  expect(mergeNoteDraft(draft, 'Tired, then')).toBe('Tired, then better');
+});
+
+test('does not repeat a draft that the stored note contains', () => {
+  expect(mergeNoteDraft(draft, 'Tired, then better. Slept.')).toBe('Tired, then better. Slept.');
+});
+
+test.each([
+  [2000, false],
+  [2001, true],
+])('a note of %i emoji is too long: %s', (length, expected) => {
+  expect(isNoteTooLong('😀'.repeat(length))).toBe(expected);
+});
