@@ -1,0 +1,48 @@
+import { addDays } from '@/lib/dates/calendarDate';
+import { getLocalDate } from '@/lib/dates/timeZone';
+
+import { getDoseStatus, ON_TIME_WINDOW_MS } from './doseStatus';
+import { getSavedPacks } from './savedPacks';
+import { listScheduledDoses } from './scheduledDoses';
+import type { PillData, ScheduledDose } from './types';
+
+/** Zones differ by up to 26 hours, and a dose stays pending for up to 24 more. */
+export const NEARBY_DAY_COUNT = 3;
+
+/** Returns every dose that can be pending or due around `now`, in any zone. */
+export function listNearbyDoses(
+  pillData: PillData,
+  now: number,
+  timeZone: string,
+): ScheduledDose[] {
+  const today = getLocalDate(now, timeZone);
+  return listScheduledDoses(pillData, {
+    startDate: addDays(today, -NEARBY_DAY_COUNT),
+    endDate: addDays(today, NEARBY_DAY_COUNT),
+  });
+}
+
+/** True for a dose that is due by the end of the local day or within 2 hours, or was displaced. */
+export function isDoseReached(dose: ScheduledDose, now: number, timeZone: string): boolean {
+  return (
+    dose.dueAt <= now + ON_TIME_WINDOW_MS ||
+    dose.displacedAt !== null ||
+    getLocalDate(dose.dueAt, timeZone) <= getLocalDate(now, timeZone)
+  );
+}
+
+/**
+ * Returns the dose that Today shows: the earliest one still pending, else the latest one reached.
+ * Returns null on no pill and before the first pack starts.
+ */
+export function getCurrentDose(
+  pillData: PillData,
+  now: number,
+  timeZone: string,
+): ScheduledDose | null {
+  if (getSavedPacks(pillData).followedPack === null) return null;
+  const doses = listNearbyDoses(pillData, now, timeZone).filter((dose) =>
+    isDoseReached(dose, now, timeZone),
+  );
+  return doses.find((dose) => getDoseStatus(dose, now) === 'pending') ?? doses.at(-1) ?? null;
+}

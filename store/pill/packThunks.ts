@@ -1,0 +1,109 @@
+import { createPack, type PackSettings } from '@/lib/pill/createPack';
+import {
+  findFirstSkippableDose,
+  planConfirmWrites,
+  planSkipBreakWrites,
+  planStartWrites,
+  planStopWrites,
+} from '@/lib/pill/packWrites';
+import { planProjectedPackWrites } from '@/lib/pill/projectedPackWrites';
+import { getSavedPacks } from '@/lib/pill/savedPacks';
+import { findDoseOnDate, listPackDoses } from '@/lib/pill/scheduledDoses';
+import { findPackById, getLatestPack } from '@/lib/pill/scheduledPacks';
+import type { PackWrite, PillData, ScheduledDose } from '@/lib/pill/types';
+import type { PackFields, TravelMode } from '@/lib/records/types';
+import { savePack, saveProfile } from '@/store/records/thunks';
+import type { AppThunk } from '@/store/types';
+
+import { applyPackWrites } from './applyPackWrites';
+import { markDoseTaken } from './doseThunks';
+import { packSetUp } from './pillSlice';
+import { readPillContext } from './readPillContext';
+import { selectHomeTimeZone, selectPillData, selectScheduleTimeZone } from './selectors';
+
+export type NewPackSettings = Omit<PackSettings, 'scheduleTimeZone'>;
+export type RefillSettings = Pick<PackFields, 'packsOnHand' | 'refillAlertDaysBefore'>;
+
+/** Applies `writes`, then copies the marks of the days that they replace to the pack that remains. */
+function replacePackDays(pillData: PillData, writes: PackWrite[], startDate: string): AppThunk {
+  return (dispatch, getState) => {
+    const { timeline, conflictingPacks } = getSavedPacks(pillData);
+    const replacedDoses = [...timeline, ...conflictingPacks]
+      .filter((pack) => pack.lastDate >= startDate)
+      .flatMap((pack) => listPackDoses(pillData, pack))
+      .filter((dose) => dose.isActive && dose.date >= startDate);
+    dispatch(applyPackWrites(writes));
+
+    for (const { date, takenAt, source } of replacedDoses) {
+      const dose = findDoseOnDate(selectPillData(getState()), date);
+      if (takenAt !== null && dose?.isActive && dose.takenAt === null) {
+        dispatch(markDoseTaken(dose.packId, dose.dayIndex, { takenAt, source }));
+      }
+    }
+  };
+}
+
+export function startPack(settings: NewPackSettings): AppThunk {
+  return (dispatch, getState, { createUuid }) => {
+    const { pillData, now, timeZone } = dispatch(readPillContext());
+    const scheduleTimeZone = selectScheduleTimeZone(getState());
+    const fields = createPack({ ...settings, scheduleTimeZone }, now, timeZone);
+    const writes = planStartWrites(pillData, createUuid(), fields);
+    dispatch(replacePackDays(pillData, writes, fields.startDate));
+  };
+}
+
+export function setUpPack(settings: NewPackSettings, travelMode: TravelMode): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(saveProfile({ travelMode, homeTimeZone: selectHomeTimeZone(getState()) }));
+    dispatch(startPack(settings));
+    dispatch(packSetUp());
+  };
+}
+
+export function stopTakingPill(): AppThunk {
+  return (dispatch) => {
+    const { pillData, now, timeZone } = dispatch(readPillContext());
+    dispatch(applyPackWrites(planStopWrites(pillData, now, timeZone)));
+  };
+}
+
+/** Resolves a sync conflict in favor of `packId`. */
+export function confirmActivePack(packId: string): AppThunk {
+  return (dispatch) => {
+    const { pillData, now } = dispatch(readPillContext());
+    const { followedPack, conflictingPacks } = getSavedPacks(pillData);
+    const pack = [followedPack, ...conflictingPacks].find((candidate) => candidate?.id === packId);
+    if (!pack) return;
+    dispatch(replacePackDays(pillData, planConfirmWrites(pillData, pack, now), pack.startDate));
+  };
+}
+
+/** Returns the first skipped day, on which the next pack now starts, or null if none was left. */
+export function skipBreak(packId: string): AppThunk<ScheduledDose | null> {
+  return (dispatch) => {
+    const { pillData, now, timeZone, today } = dispatch(readPillContext());
+    const pack = findPackById(pillData, packId, today);
+    const dose = pack && findFirstSkippableDose(pillData, pack, now, timeZone);
+    if (dose !== null) dispatch(applyPackWrites(planSkipBreakWrites(pillData, dose)));
+    return dose;
+  };
+}
+
+/** Undoes `skipBreak` until the next pack is saved. */
+export function restoreBreak(packId: string): AppThunk {
+  return (dispatch) => {
+    const { followedPack } = getSavedPacks(dispatch(readPillContext()).pillData);
+    if (followedPack?.id === packId) dispatch(savePack(packId, { endDate: null }));
+  };
+}
+
+export function changeRefillSettings(changes: Partial<RefillSettings>): AppThunk {
+  return (dispatch) => {
+    const { pillData, today } = dispatch(readPillContext());
+    const pack = getLatestPack(pillData, today);
+    if (pack === null) return;
+    dispatch(applyPackWrites(planProjectedPackWrites(pillData, today)));
+    dispatch(savePack(pack.id, changes));
+  };
+}

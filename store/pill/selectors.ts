@@ -1,0 +1,82 @@
+import { createSelector, createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+
+import { getMissedPillAdvice } from '@/lib/guidance/advice';
+import type { BackupAdvice } from '@/lib/guidance/BackupAdvice';
+import { BUNDLED_GUIDANCE_TABLE, isTableUpgrade } from '@/lib/guidance/table';
+import { getCurrentDose } from '@/lib/pill/currentDose';
+import { getRefill } from '@/lib/pill/refill';
+import { getSavedPacks } from '@/lib/pill/savedPacks';
+import { getCurrentPack, getLatestPack } from '@/lib/pill/scheduledPacks';
+import type { PillData } from '@/lib/pill/types';
+import type { TravelMode } from '@/lib/records/types';
+import { selectNow, selectTimeZone, selectToday } from '@/store/clock/selectors';
+import { selectDosesByPack, selectPacks, selectProfile } from '@/store/records/selectors';
+import type { RootState } from '@/store/types';
+
+/** An app update can bundle a table that replaces the downloaded one, so it is checked again. */
+export const selectGuidanceTable = createSelector(
+  [(state: RootState) => state.pill.downloadedGuidanceTable],
+  (table) => (isTableUpgrade(table, BUNDLED_GUIDANCE_TABLE) ? table : BUNDLED_GUIDANCE_TABLE),
+);
+
+export function selectHomeTimeZone(state: RootState): string {
+  return selectProfile(state).homeTimeZone;
+}
+
+export function selectTravelMode(state: RootState): TravelMode {
+  return selectProfile(state).travelMode;
+}
+
+/** The zone whose clock the reminder times follow when this device writes a schedule. */
+export function selectScheduleTimeZone(state: RootState): string {
+  return selectTravelMode(state) === 'home' ? selectHomeTimeZone(state) : selectTimeZone(state);
+}
+
+export const selectPillData = createSelector(
+  [selectPacks, selectDosesByPack, selectGuidanceTable, selectHomeTimeZone],
+  (packs, dosesByPack, guidanceTable, homeTimeZone): PillData => ({
+    packs,
+    dosesByPack,
+    guidanceTable,
+    homeTimeZone,
+  }),
+);
+
+export const selectSavedPacks = createSelector([selectPillData], getSavedPacks);
+
+/** Null on no pill. */
+export const selectCurrentPack = createSelector([selectPillData, selectToday], getCurrentPack);
+
+export const selectLatestPack = createSelector([selectPillData, selectToday], getLatestPack);
+
+export const selectRefill = createSelector([selectPillData, selectToday], getRefill);
+
+// The default cache keeps a result for every primitive argument, so it would grow each minute.
+const createClockSelector = createSelectorCreator(lruMemoize);
+
+export const selectCurrentDose = createClockSelector(
+  [selectPillData, selectNow, selectTimeZone],
+  getCurrentDose,
+);
+
+export const selectMissedPillAdvice = createClockSelector(
+  [selectPillData, selectNow, selectTimeZone],
+  getMissedPillAdvice,
+);
+
+export const selectHasCompletedOnboarding = createSelector(
+  [selectPacks, (state: RootState) => state.pill.isOnboardingSkipped],
+  (packs, isOnboardingSkipped) => isOnboardingSkipped || Object.keys(packs).length > 0,
+);
+
+export function selectIsSetupCardDismissed(state: RootState): boolean {
+  return state.pill.isSetupCardDismissed;
+}
+
+export function selectConfirmedPackId(state: RootState): string | null {
+  return state.pill.confirmedPackId;
+}
+
+export function selectBackupAdviceRecords(state: RootState): BackupAdvice[] {
+  return state.pill.backupAdviceRecords;
+}
