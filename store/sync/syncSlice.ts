@@ -1,0 +1,56 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+interface SyncState {
+  cursor: number;
+  hasCompletedFirstPull: boolean;
+  transient: {
+    isOnline: boolean;
+    isSyncing: boolean;
+    hasFailed: boolean;
+    lastSyncedAt: number | null;
+    /** How many records the current run has pulled. */
+    downloadedCount: number;
+  };
+}
+
+const initialState: SyncState = {
+  cursor: 0,
+  hasCompletedFirstPull: false,
+  transient: {
+    isOnline: true,
+    isSyncing: false,
+    hasFailed: false,
+    lastSyncedAt: null,
+    downloadedCount: 0,
+  },
+};
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    networkChanged({ transient }, action: PayloadAction<boolean>) {
+      transient.isOnline = action.payload;
+    },
+    syncStarted({ transient }) {
+      transient.isSyncing = true;
+      transient.downloadedCount = 0;
+    },
+    pagePulled(state, action: PayloadAction<{ cursor: number; recordCount: number }>) {
+      state.cursor = action.payload.cursor;
+      state.transient.downloadedCount += action.payload.recordCount;
+    },
+    /** The last page has been merged. The payload is the current instant. */
+    pullCompleted(state, action: PayloadAction<number>) {
+      state.hasCompletedFirstPull = true;
+      state.transient.lastSyncedAt = action.payload;
+    },
+    syncFinished({ transient }, action: PayloadAction<{ hasFailed: boolean }>) {
+      transient.isSyncing = false;
+      transient.hasFailed = action.payload.hasFailed;
+    },
+  },
+});
+
+export const { networkChanged, syncStarted, pagePulled, pullCompleted, syncFinished } =
+  syncSlice.actions;
