@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { InlineMessage } from '@/components/InlineMessage';
+
+import { describeAccountFailure, type AccountFailure } from './describeAccountFailure';
+
+interface FailureMessageProps {
+  failure: AccountFailure | null;
+  /** Repeats the request that failed. */
+  onRetry?: () => void;
+}
+
+export function FailureMessage({ failure, onRetry }: FailureMessageProps): ReactElement | null {
+  if (failure === null) return null;
+  const isRetryable = failure.status === 'unreachable' || failure.status === 'serverError';
+  return (
+    <View style={styles.row}>
+      <View style={styles.message}>
+        <InlineMessage message={describeAccountFailure(failure)} />
+      </View>
+      {isRetryable && onRetry && <Button label="Try again" variant="text" onPress={onRetry} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  message: { flex: 1 },
+});

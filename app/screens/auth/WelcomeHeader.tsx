@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { BrandMark } from '@/components/BrandMark';
+import { colors } from '@/constants/colors';
+import { spacing } from '@/constants/spacing';
+
+/** Below this window height the full header would push the buttons off the screen. */
+const MIN_FULL_HEADER_WINDOW_HEIGHT = 740;
+
+export function WelcomeHeader(): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_FULL_HEADER_WINDOW_HEIGHT;
+  return (
+    <View style={[styles.header, !isCompact && styles.fullHeader]}>
+      <View style={isCompact ? styles.compactBrand : styles.brand}>
+        <BrandMark size={isCompact ? 48 : 104} />
+        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+          Daypearl
+        </AppText>
+      </View>
+      <AppText color={colors.secondaryText} align="center" style={styles.tagline}>
+        Your pill, your cycle and how you feel, in one private journal.
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: spacing.sm },
+  fullHeader: { marginBottom: spacing.lg },
+  brand: { alignItems: 'center', gap: spacing.lg },
+  compactBrand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  tagline: { maxWidth: 262 },
+});
