@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -7,8 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 
-/** A native modal draws above every view, so the app lock hides modals through this context. */
-export const AreModalsHiddenContext = createContext(false);
+import { PrivacyCover } from './PrivacyCover';
 
 interface ModalLayerProps {
   label: string;
@@ -26,27 +25,28 @@ export function ModalLayer({
   position,
   children,
 }: ModalLayerProps): ReactElement {
-  const areModalsHidden = useContext(AreModalsHiddenContext);
   const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
   return (
     <Modal
       aria-label={label}
-      visible={isVisible && !areModalsHidden}
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={isMotionReduced || areModalsHidden ? 'none' : 'fade'}
+      animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        onAccessibilityEscape={onClose}
-        style={[styles.layer, { justifyContent: position, paddingTop: insets.top + spacing.xl }]}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        {children}
-      </KeyboardAvoidingView>
+      <PrivacyCover>
+        <KeyboardAvoidingView
+          behavior="padding"
+          onAccessibilityEscape={onClose}
+          style={[styles.layer, { justifyContent: position, paddingTop: insets.top + spacing.xl }]}
+        >
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          {children}
+        </KeyboardAvoidingView>
+      </PrivacyCover>
     </Modal>
   );
 }

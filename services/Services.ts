@@ -1,6 +1,7 @@
 import type { LocaleSettings } from '@/lib/format/createFormatters';
 
 import type { ApiTransport } from './api/ApiTransport';
+import type { BackgroundTask } from './backgroundTask/BackgroundTask';
 import type { BillingService } from './billing/BillingService';
 import type { Cipher } from './cipher/Cipher';
 import type { Clock } from './clock/Clock';
@@ -17,6 +18,7 @@ import type { KeyValueStorage, SecureStorage } from './storage/Storage';
 /** Everything that touches the outside. An entry point creates these and passes them to `App`. */
 export interface Services {
   apiTransport: ApiTransport;
+  backgroundTask: BackgroundTask;
   billing: BillingService;
   cipher: Cipher;
   clock: Clock;

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { TabName } from '@/constants/tabs';
-import type { CalendarDate } from '@/lib/dates/calendarDate';
+import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
 
 export type TabParamList = Record<TabName, undefined>;
 
@@ -13,10 +13,12 @@ export type RootStackParamList = {
   ResetPassword: { email: string };
 
   // Signed in, without a subscription
+  Launch: undefined;
   Paywall: undefined;
   AccountSettings: undefined;
 
   // Subscribed
+  FirstSync: undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   PillSetup: undefined;
@@ -35,7 +37,7 @@ export type RootStackParamList = {
   ReminderDiagnostics: undefined;
   HomeTimeZone: undefined;
   SyncStatus: undefined;
-  ExportReport: undefined;
+  ExportReport: { range?: DateRange } | undefined;
   DownloadData: undefined;
   Privacy: undefined;
   About: undefined;
