@@ -39,3 +39,31 @@ export function listFertileWindows(prediction: PeriodPrediction, today: Calendar
     endDate: addDays(startDate, FERTILE_WINDOW_END_OFFSET),
   }));
 }
+
+export interface ForecastInput {
+  prediction: PeriodPrediction | null;
+  /** Predicts the period until one has been logged. */
+  packBreak: DateRange | null;
+  hasActivePack: boolean;
+  today: CalendarDate;
+}
+
+export interface Forecast {
+  predictedPeriods: DateRange[];
+  fertileWindows: DateRange[];
+}
+
+export function getForecast({
+  prediction,
+  packBreak,
+  hasActivePack,
+  today,
+}: ForecastInput): Forecast {
+  if (prediction === null) {
+    return { predictedPeriods: packBreak ? [packBreak] : [], fertileWindows: [] };
+  }
+  return {
+    predictedPeriods: listPredictedPeriods(prediction, today),
+    fertileWindows: hasActivePack ? [] : listFertileWindows(prediction, today),
+  };
+}

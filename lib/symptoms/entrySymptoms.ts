@@ -20,5 +20,6 @@ export function listEntrySymptoms({ body, conditionSymptoms }: SymptomFields): L
 }
 
 export function findEntrySymptom(fields: SymptomFields, code: string): LoggedSymptom | undefined {
-  return listEntrySymptoms(fields).find((symptom) => symptom.code === code);
+  const ratedSymptom = fields.conditionSymptoms.find((symptom) => symptom.code === code);
+  return ratedSymptom ?? (fields.body.includes(code) ? { code, intensity: null } : undefined);
 }

@@ -1,21 +1,10 @@
 import type { CalendarDate } from '@/lib/dates/calendarDate';
-import { formatCount } from '@/lib/format/text';
-import { getNoteLength, MAX_NOTE_LENGTH } from '@/lib/records/entryFields';
 
 export interface NoteDraft {
   date: CalendarDate;
   text: string;
   /** The entry's note when the draft was opened or last saved. */
   baseNote: string;
-}
-
-export function isNoteTooLong(note: string): boolean {
-  return getNoteLength(note) > MAX_NOTE_LENGTH;
-}
-
-export function describeNoteExcess(note: string): string {
-  const excessCount = getNoteLength(note) - MAX_NOTE_LENGTH;
-  return `This note is too long to save. Remove ${formatCount(excessCount, 'character')}.`;
 }
 
 /** A blank note becomes empty, so that it does not mark its day as logged. */
