@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { stackDataItem } from 'react-native-gifted-charts';
+
+import { colors, tabColors } from '@/constants/colors';
+import { spacing } from '@/constants/spacing';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
+import type { CycleDayFrequency } from '@/lib/journal/cycleDayFrequency';
+import { getSymptomLabel } from '@/lib/symptoms/catalog';
+
+import { BarPlot } from './BarPlot';
+import { Caption } from './Caption';
+
+const ROW_HEIGHT = 22;
+const ROW_GAP = 4;
+const TICK_WIDTH = 32;
+const MIN_OPACITY = 0.2;
+
+function getCellColor(cycleCount: number, loggedCycleCount: number): string {
+  if (loggedCycleCount === 0) return 'transparent';
+  if (cycleCount === 0) return colors.recess;
+  const opacity = MIN_OPACITY + ((1 - MIN_OPACITY) * cycleCount) / loggedCycleCount;
+  return tabColors.journal + Math.round(opacity * 255).toString(16);
+}
+
+/** Each cycle day is one stacked bar of equal cells, which stack from the bottom row up. */
+function toStackData({ loggedCycleCounts, symptoms }: CycleDayFrequency): stackDataItem[] {
+  return loggedCycleCounts.map((loggedCycleCount, dayIndex) => ({
+    stacks: symptoms
+      .map(({ cycleCounts }) => ({
+        value: 1,
+        color: getCellColor(cycleCounts[dayIndex] ?? 0, loggedCycleCount),
+        marginBottom: ROW_GAP,
+        borderRadius: 3,
+      }))
+      .reverse(),
+  }));
+}
+
+function listTickDays(dayCount: number): number[] {
+  const interval = 7 * Math.ceil(dayCount / 42);
+  const length = Math.floor(dayCount / interval);
+  return [1, ...Array.from({ length }, (_, index) => (index + 1) * interval)];
+}
+
+export function CycleDayChart({ frequency }: { frequency: CycleDayFrequency }): ReactElement {
+  const { symptoms } = frequency;
+  const dayCount = frequency.loggedCycleCounts.length;
+  const height = symptoms.length * ROW_HEIGHT;
+  return (
+    <View style={styles.chart} aria-hidden>
+      <View style={styles.rowLabels}>
+        {[...symptoms.map(({ code }) => getSymptomLabel(code)), 'Day'].map((label) => (
+          <Caption
+            key={label}
+            numberOfLines={1}
+            maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+            style={styles.rowLabel}
+          >
+            {label}
+          </Caption>
+        ))}
+      </View>
+      <View style={styles.plotColumn}>
+        <BarPlot
+          height={height}
+          barCount={dayCount}
+          maxBarWidth={12}
+          chartProps={{
+            stackData: toStackData(frequency),
+            height,
+            maxValue: symptoms.length,
+            noOfSections: symptoms.length,
+          }}
+        />
+        {listTickDays(dayCount).map((day) => (
+          <Caption
+            key={day}
+            align="center"
+            maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+            style={[styles.tick, { top: height, left: `${((day - 0.5) / dayCount) * 100}%` }]}
+          >
+            {day}
+          </Caption>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row', gap: spacing.sm, marginBottom: -ROW_GAP },
+  rowLabels: { maxWidth: '35%' },
+  rowLabel: { height: ROW_HEIGHT },
+  plotColumn: { flex: 1 },
+  tick: { position: 'absolute', width: TICK_WIDTH, marginLeft: -TICK_WIDTH / 2 },
+});

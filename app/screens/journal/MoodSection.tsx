@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { SectionCard } from '@/components/SectionCard';
+import { tabColors } from '@/constants/colors';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
+import { countDayRatings, formatDayRatings, getRatedDayCount } from '@/lib/journal/dayRating';
+import { getMoodSeries } from '@/lib/journal/moodSeries';
+import { getDayCount } from '@/lib/journal/rangeSelection';
+import type { Entry } from '@/lib/records/types';
+
+import { Caption } from './Caption';
+import { MoodChart } from './MoodChart';
+import { TooLittleData } from './TooLittleData';
+
+const MIN_RATED_DAY_COUNT = 3;
+
+interface MoodSectionProps {
+  /** The entries in `range`, oldest first. */
+  entries: Entry[];
+  range: DateRange;
+  today: CalendarDate;
+}
+
+export function MoodSection({ entries, range, today }: MoodSectionProps): ReactElement {
+  const { formatDate } = useFormatters();
+  const counts = countDayRatings(entries);
+  const ratedDayCount = getRatedDayCount(counts);
+  const dateStyle = range.endDate === today && getDayCount(range) < 365 ? 'short' : 'shortWithYear';
+  return (
+    <SectionCard color={tabColors.journal} icon="chart-bar" title="Mood over time">
+      {ratedDayCount < MIN_RATED_DAY_COUNT ? (
+        <TooLittleData
+          title="A few more moods to go"
+          message={`The chart needs a mood on ${MIN_RATED_DAY_COUNT} days. These dates have ${ratedDayCount || 'none'}.`}
+        />
+      ) : (
+        <>
+          <MoodChart
+            series={getMoodSeries(entries, range)}
+            startLabel={formatDate(range.startDate, dateStyle)}
+            endLabel={range.endDate === today ? 'Today' : formatDate(range.endDate, dateStyle)}
+          />
+          <Caption>{formatDayRatings(counts)}.</Caption>
+        </>
+      )}
+    </SectionCard>
+  );
+}
