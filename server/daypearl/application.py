@@ -63,6 +63,8 @@ def create_app(settings: Settings, mailer: Mailer | None = None) -> FastAPI:
         # The documentation pages load scripts from a third-party host.
         docs_url=None,
         redoc_url=None,
+        # OTEL_* variables must not start an exporter: spans and logs can hold request data.
+        telemetry={"auto_configure": False},
     )
     app.state.settings = settings
     app.state.engine = create_database_engine(settings)

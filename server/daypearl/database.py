@@ -24,7 +24,10 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         max_overflow=0,
         pool_timeout=settings.database_timeout_seconds,
         pool_pre_ping=True,
-        connect_args={"connect_timeout": settings.database_timeout_seconds},
+        connect_args={
+            "connect_timeout": settings.database_timeout_seconds,
+            "tcp_user_timeout": settings.database_timeout_seconds * 1000,
+        },
         hide_parameters=True,
         json_serializer=to_json,
         json_deserializer=from_json,

@@ -39,7 +39,7 @@ def declare_errors(*status_codes: int) -> dict[int | str, dict[str, Any]]:
 def describe_validation_errors(errors: Iterable[Mapping[str, Any]]) -> ErrorResponse:
     field_errors = [
         FieldError(
-            field=".".join(map(str, error["loc"])) or "body",
+            field=".".join(map(str, error["loc"])) or "request",
             message=MESSAGE_OVERRIDES.get(error["type"], error["msg"]),
         )
         for error in errors
