@@ -1,3 +1,4 @@
+import type { BackupAdvice } from '@/lib/guidance/BackupAdvice';
 import type {
   Dose,
   Entry,
@@ -16,11 +17,15 @@ export interface ExportedProfile extends ProfileFields {
   createdAt: Timestamp;
 }
 
-export interface AccountData {
-  profile: ExportedProfile;
+export interface AccountRecords {
   packs: Pack[];
   doses: Dose[];
   entries: Entry[];
+}
+
+export interface AccountData extends AccountRecords {
+  profile: ExportedProfile;
+  backupAdvice: BackupAdvice[];
 }
 
 /** Per-field timestamps matter only to sync. */
@@ -40,6 +45,7 @@ export function createJsonExport(data: AccountData, exportedAt: Timestamp): stri
     packs: data.packs.map(omitFieldTimestamps),
     doses: data.doses.map(omitFieldTimestamps),
     entries: data.entries.map(omitFieldTimestamps),
+    backupAdvice: data.backupAdvice,
   };
   return `${JSON.stringify(jsonExport, null, 2)}\n`;
 }

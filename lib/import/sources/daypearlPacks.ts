@@ -30,11 +30,15 @@ const packFieldsSchema: ObjectSchema<PackFields> = object({
   pillType: object({
     id: labelSchema,
     name: labelSchema,
-    kind: string().required().oneOf(['combination', 'progestin_only']),
+    kind: string()
+      .required()
+      .oneOf(['combination', 'progestin_only'] as const),
     activeDays: integerSchema.min(1).max(365),
     placeboDays: integerSchema.max(7),
     isCustom: boolean().required(),
-    breakType: string().required().oneOf(['placebo', 'pill_free', 'low_dose_estrogen', 'none']),
+    breakType: string()
+      .required()
+      .oneOf(['placebo', 'pill_free', 'low_dose_estrogen', 'none'] as const),
     ruleSet: string()
       .required()
       .oneOf([
@@ -43,13 +47,15 @@ const packFieldsSchema: ObjectSchema<PackFields> = object({
         'desogestrel_only',
         'drospirenone_only',
         'estradiol_valerate',
-      ]),
+      ] as const),
   }),
   startDate: dateSchema.required(),
   reminderTimes: array(clockTimeSchema).required().min(1).max(3),
   packsOnHand: integerSchema.max(99),
   refillAlertDaysBefore: integerSchema.max(60),
-  status: string().required().oneOf(['active', 'finished']),
+  status: string()
+    .required()
+    .oneOf(['active', 'finished'] as const),
   scheduleSegments: array(
     object({
       firstDayIndex: integerSchema.max(MAX_DAY_INDEX),
