@@ -67,12 +67,12 @@ test('Import: ten years, from reading to sync', async ({ page }) => {
   await captureScreen(page, 'import-reading');
   await page.evaluate(() => window.resumeRead());
 
-  // Holds the storage write, which is the import's last step, and then the upload.
+  // Holds the storage write, which is the import's last step.
   await page.evaluate(() => {
     daypearl.network.setOnline(false);
-    const { encrypt } = daypearl.cipher;
+    const { setItem } = daypearl.keyValueStorage;
     const resumed = new Promise((resolve) => (window.resumeStorage = resolve));
-    daypearl.cipher.encrypt = (...parameters) => resumed.then(() => encrypt(...parameters));
+    daypearl.keyValueStorage.setItem = (key, value) => resumed.then(() => setItem(key, value));
   });
   await pressButton(page, 'Import');
   await captureScreen(page, 'import-progress');
