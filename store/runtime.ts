@@ -3,12 +3,13 @@ import type { Services } from '@/services/Services';
 import { refreshClock } from './clock/thunks';
 import { createAppStore } from './createAppStore';
 import { runtimeStopped, storeRehydrated } from './lifecycle/actions';
-import { refreshNetworkStatus, subscribeToDevice } from './lifecycle/subscribeToDevice';
+import { subscribeToDevice } from './lifecycle/subscribeToDevice';
 import { storageFailed, storageRecovered } from './storageStatus/storageSlice';
 import { selectUser } from './session/selectors';
 import { deleteSessionToken } from './session/sessionToken';
 import { wipeLocalData } from './session/wipeLocalData';
 import { selectStorageStatus } from './storageStatus/selectors';
+import { refreshNetworkStatus } from './sync/thunks';
 import type { AppStore } from './types';
 
 export interface Runtime {

@@ -2,7 +2,6 @@ import { toTimestamp } from '@/lib/dates/timeZone';
 import { EMPTY_ENTRY_FIELDS } from '@/lib/records/entryFields';
 import { mergeRecord } from '@/lib/records/mergeRecord';
 import { EMPTY_RECORDS } from '@/lib/records/mergeRecords';
-import { UNWRITTEN_METADATA } from '@/lib/records/stampChanges';
 import {
   DOSE_FIELD_GROUPS,
   ENTRY_FIELD_GROUPS,
@@ -62,7 +61,12 @@ export function createRecordLog(): RecordLog {
         Object.fromEntries(Object.keys(groups).map((groupName) => [groupName, updatedAt]));
       const incoming = { ...defaults, ...input, ...(id && { id }), updatedAt, fieldUpdatedAt };
       const stored = findRecord(table, id);
-      const base: StoredRecord = stored ?? { ...incoming, ...defaults, ...UNWRITTEN_METADATA };
+      const base: StoredRecord = stored ?? {
+        ...incoming,
+        ...defaults,
+        updatedAt,
+        fieldUpdatedAt: {},
+      };
 
       const record = mergeRecord<Record<string, unknown>, StoredRecord>(
         groups,

@@ -27,7 +27,10 @@ export function createAesCipher(): Cipher {
             sealedText.slice(NONCE_BASE64_LENGTH),
             TAG_BYTE_LENGTH,
           );
-          return new TextDecoder().decode(await aesDecryptAsync(sealedData, key));
+          const bytes = await aesDecryptAsync(sealedData, key);
+          // Android returns its whole output buffer, whose size is only an upper bound.
+          const byteLength = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+          return new TextDecoder().decode(bytes.subarray(0, byteLength));
         },
       };
     },

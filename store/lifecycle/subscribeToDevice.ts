@@ -1,16 +1,10 @@
 import type { LifecycleState } from '@/services/lifecycle/AppLifecycle';
 import { refreshClock } from '@/store/clock/thunks';
 import { networkChanged } from '@/store/sync/syncSlice';
+import { refreshNetworkStatus } from '@/store/sync/thunks';
 import type { AppThunk } from '@/store/types';
 
 import { appBackgrounded, appForegrounded } from './actions';
-
-/** Reads the network state, which can change without an event while the app is suspended. */
-export function refreshNetworkStatus(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { network }) => {
-    dispatch(networkChanged(await network.isOnline().catch(() => true)));
-  };
-}
 
 /** Turns lifecycle, clock and network events into actions. Returns the unsubscribe function. */
 export function subscribeToDevice(): AppThunk<() => void> {

@@ -16,5 +16,5 @@ export function selectHasSessionExpired(state: RootState): boolean {
 }
 
 export function selectHasCompletedFirstPull(state: RootState): boolean {
-  return state.sync.hasCompletedFirstPull;
+  return state.sync.lastSyncedAt !== null;
 }

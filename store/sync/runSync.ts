@@ -71,7 +71,11 @@ function drainAndPull(signal: AbortSignal): SyncStep {
     if (signal.aborted) return null;
     if (token === null) return { status: 401, retryAfterMs: null };
     const api = createApiClient(apiTransport, token);
-    return (await dispatch(drainOutbox(api, signal))) ?? dispatch(pullChanges(api, signal));
+    const drainFailure = await dispatch(drainOutbox(api, signal));
+    // An item that always causes a 500 must not also keep other devices' changes away.
+    if (drainFailure !== null && drainFailure.status !== 500) return drainFailure;
+    const pullFailure = await dispatch(pullChanges(api, signal));
+    return pullFailure ?? drainFailure;
   };
 }
 

@@ -38,13 +38,8 @@ export function selectIsOnline(state: RootState): boolean {
   return state.sync.transient.isOnline;
 }
 
-export function selectIsSyncing(state: RootState): boolean {
-  return state.sync.transient.isSyncing;
-}
-
-/** Null until a pull completes in this process. */
 export function selectLastSyncedAt(state: RootState): number | null {
-  return state.sync.transient.lastSyncedAt;
+  return state.sync.lastSyncedAt;
 }
 
 export function selectDownloadedCount(state: RootState): number {
@@ -54,7 +49,7 @@ export function selectDownloadedCount(state: RootState): number {
 export function selectSyncStatus(state: RootState): SyncStatus {
   if (!selectIsOnline(state)) return 'offline';
   if (state.sync.transient.hasFailed) return 'failed';
-  if (selectQueuedItems(state).length > 0 || !state.sync.hasCompletedFirstPull) return 'syncing';
+  if (selectQueuedItems(state).length > 0 || selectLastSyncedAt(state) === null) return 'syncing';
   return selectRefusedItems(state).length > 0 ? 'refused' : 'synced';
 }
 

@@ -2,12 +2,11 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 interface SyncState {
   cursor: number;
-  hasCompletedFirstPull: boolean;
+  /** When the last pull completed; null before the first. */
+  lastSyncedAt: number | null;
   transient: {
     isOnline: boolean;
-    isSyncing: boolean;
     hasFailed: boolean;
-    lastSyncedAt: number | null;
     /** How many records the current run has pulled. */
     downloadedCount: number;
   };
@@ -15,12 +14,10 @@ interface SyncState {
 
 const initialState: SyncState = {
   cursor: 0,
-  hasCompletedFirstPull: false,
+  lastSyncedAt: null,
   transient: {
     isOnline: true,
-    isSyncing: false,
     hasFailed: false,
-    lastSyncedAt: null,
     downloadedCount: 0,
   },
 };
@@ -33,7 +30,6 @@ export const syncSlice = createSlice({
       transient.isOnline = action.payload;
     },
     syncStarted({ transient }) {
-      transient.isSyncing = true;
       transient.downloadedCount = 0;
     },
     pagePulled(state, action: PayloadAction<{ cursor: number; recordCount: number }>) {
@@ -42,11 +38,9 @@ export const syncSlice = createSlice({
     },
     /** The last page has been merged. The payload is the current instant. */
     pullCompleted(state, action: PayloadAction<number>) {
-      state.hasCompletedFirstPull = true;
-      state.transient.lastSyncedAt = action.payload;
+      state.lastSyncedAt = action.payload;
     },
     syncFinished({ transient }, action: PayloadAction<{ hasFailed: boolean }>) {
-      transient.isSyncing = false;
       transient.hasFailed = action.payload.hasFailed;
     },
   },

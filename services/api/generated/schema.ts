@@ -675,6 +675,8 @@ export interface components {
             /** Takeduepill */
             takeDuePill: string;
             useBackup: components["schemas"]["GuidanceStep"];
+            /** Usebackupacrossbreak */
+            useBackupAcrossBreak: string;
             noBackup: components["schemas"]["GuidanceStep"];
             skipBreak: components["schemas"]["GuidanceStep"];
             endBreak: components["schemas"]["GuidanceStep"];

@@ -1,0 +1,12 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+
+export const LOOPBACK_HOST = '127.0.0.1';
+
+export async function findFreePort(): Promise<number> {
+  const listener = createServer().listen(0, LOOPBACK_HOST);
+  await once(listener, 'listening');
+  const { port } = listener.address() as AddressInfo;
+  await once(listener.close(), 'close');
+  return port;
+}

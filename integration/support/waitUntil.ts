@@ -1,0 +1,15 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 50;
+const TIMEOUT_MS = 90_000;
+
+export async function waitUntil(
+  description: string,
+  isMet: () => boolean | Promise<boolean>,
+): Promise<void> {
+  const deadline = Date.now() + TIMEOUT_MS;
+  while (!(await isMet())) {
+    if (Date.now() > deadline) throw new Error(`Timeout of ${TIMEOUT_MS} ms: ${description}`);
+    await sleep(POLL_INTERVAL_MS);
+  }
+}
