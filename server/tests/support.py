@@ -1,6 +1,7 @@
 """Request builders and helpers shared by the tests."""
 
 import re
+import time
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, field
 from uuid import uuid4
@@ -174,6 +175,14 @@ def extract_reset_code(text):
 def run_concurrently(operation, arguments):
     with ThreadPoolExecutor(len(arguments)) as executor:
         return list(executor.map(operation, arguments))
+
+
+def wait_until(condition, timeout_seconds=30):
+    deadline = time.monotonic() + timeout_seconds
+    while not condition():
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"condition was still false after {timeout_seconds} s")
+        time.sleep(0.02)
 
 
 def count_rows(database, table_name):

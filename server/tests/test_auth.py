@@ -53,7 +53,15 @@ def test_register_accepts_a_password_length_at_the_limit(client, length):
 
 
 @pytest.mark.parametrize(
-    "email", ["", "ada", "ada@example", "Ada <ada@example.com>", "ada@example.com\nBcc: x"]
+    "email",
+    [
+        "",
+        "ada",
+        "ada@example",
+        "Ada <ada@example.com>",
+        "ada@example.com\nBcc: x",
+        "=?utf-8?q?ada?=@example.com",
+    ],
 )
 def test_register_rejects_an_invalid_email(client, email):
     assert get_error_fields(post_register(client, email)) == ["email"]

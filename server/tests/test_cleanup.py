@@ -1,7 +1,5 @@
-import time
-
 from daypearl.cleanup import delete_expired_rows
-from tests.support import count_rows, post_forgot, register_account
+from tests.support import count_rows, post_forgot, register_account, wait_until
 
 EXPIRING_TABLES = ["access_tokens", "password_reset_codes", "rate_limit_attempts"]
 
@@ -18,9 +16,7 @@ def test_running_server_deletes_expired_rows(create_client, database):
     for table_name in EXPIRING_TABLES:
         database.execute(f"UPDATE {table_name} SET expires_at = now() - interval '1 minute'")
 
-    deadline = time.monotonic() + 30
-    while any(count_expiring_rows(database)) and time.monotonic() < deadline:
-        time.sleep(0.1)
+    wait_until(lambda: not any(count_expiring_rows(database)))
     assert count_expiring_rows(database) == [0, 0, 0]
 
 

@@ -3,12 +3,14 @@ from uuid import uuid4
 
 from tests.support import (
     EMPTY_ENTRY_FIELDS,
+    ENTRY_PATH,
     LATER,
     Account,
     build_dose,
     build_entry,
     register_account,
     run_concurrently,
+    wait_until,
 )
 
 WRITER_COUNT = 8
@@ -46,11 +48,36 @@ def test_paging_reader_skips_no_change_of_concurrent_writers(start_server):
     assert received_records == {item["id"]: item for future in futures for item in future.result()}
 
 
+def count_blocked_connections(database):
+    database.execute("SELECT pg_stat_clear_snapshot()")
+    query = (
+        "SELECT count(*) FROM pg_stat_activity "
+        "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    return database.execute(query).fetchone()[0]
+
+
+def test_cursor_does_not_pass_a_write_that_commits_late(account, database):
+    account.put_record(ENTRY_PATH, build_entry())
+
+    with ThreadPoolExecutor(2) as executor, database.transaction():
+        # The row lock delays the first write after it has reserved its change sequence.
+        database.execute("SELECT FROM entries FOR UPDATE")
+        delayed_write = executor.submit(
+            account.put_record, ENTRY_PATH, build_entry(updatedAt=LATER)
+        )
+        wait_until(lambda: count_blocked_connections(database) == 1)
+        next_write = executor.submit(account.create_entry)
+        wait_until(lambda: next_write.done() or count_blocked_connections(database) == 2)
+        cursor = account.get_changes()["cursor"]
+
+    assert delayed_write.result() in account.get_changes(cursor)["entries"]
+
+
 def test_concurrent_edits_of_different_fields_all_survive(account):
-    path = f"/entries/{uuid4()}"
     edits = [build_entry(fieldUpdatedAt={name: LATER}) for name in EMPTY_ENTRY_FIELDS]
 
-    run_concurrently(lambda edit: account.put_record(path, edit), edits)
+    run_concurrently(lambda edit: account.put_record(ENTRY_PATH, edit), edits)
 
     [entry] = account.get_changes()["entries"]
     assert entry.items() >= build_entry().items()

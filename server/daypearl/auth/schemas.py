@@ -1,3 +1,4 @@
+from contextlib import suppress
 from typing import Annotated
 from uuid import UUID
 
@@ -11,11 +12,12 @@ from daypearl.schemas import ApiModel
 
 
 def normalize_email(email: str) -> str:
-    try:
-        return validate_email(email, check_deliverability=False).normalized.lower()
-    except EmailNotValidError:
-        # The library's message quotes parts of the input.
-        raise PydanticCustomError("email", "Input should be a valid email address") from None
+    # In a mail header "=?" starts an encoded word, which would decode to a different address.
+    if "=?" not in email:
+        # The library's message is dropped because it quotes parts of the input.
+        with suppress(EmailNotValidError):
+            return validate_email(email, check_deliverability=False).normalized.lower()
+    raise PydanticCustomError("email", "Input should be a valid email address")
 
 
 EmailInput = Annotated[
