@@ -1,10 +1,16 @@
 import { DAY_MS } from '@/lib/dates/durations';
 
-import { MAX_PENDING_NOTIFICATIONS, TEST_NOTIFICATION_ID } from './constants';
+import {
+  ACTION_FAILED_NOTIFICATION_ID,
+  MAX_PENDING_NOTIFICATIONS,
+  TEST_NOTIFICATION_ID,
+} from './constants';
 import type { AlertTimes, LocalNotification, NotificationKind, NotificationPlan } from './types';
 
 /** These are displayed once: at their time, or immediately if it passed before they were planned. */
 const ONE_TIME_KINDS: NotificationKind[] = ['refill', 'takeNow'];
+/** These are sent outside the plan, so their absence from it does not cancel them. */
+const UNPLANNED_IDS = [TEST_NOTIFICATION_ID, ACTION_FAILED_NOTIFICATION_ID];
 /** Longer than the longest pack. */
 const ALERT_TIME_RETENTION_MS = 400 * DAY_MS;
 
@@ -58,19 +64,18 @@ export function diffNotifications(
 
   // An inexact alarm stays pending for a while after its time. Cancelling it would silence it.
   const retainedIds = device.pending
-    .filter(({ id, fireAt }) => id === TEST_NOTIFICATION_ID || (dueIds.has(id) && fireAt <= now))
+    .filter(({ id, fireAt }) => UNPLANNED_IDS.includes(id) || (dueIds.has(id) && fireAt <= now))
     .map(({ id }) => id);
   const upcoming = plan.upcoming
     .filter(({ id }) => !(id in pastAlertTimes))
     .slice(0, MAX_PENDING_NOTIFICATIONS - retainedIds.length);
 
   const validPendingIds = new Set([...retainedIds, ...upcoming.map(({ id }) => id)]);
+  const validDisplayedIds = new Set([...validPendingIds, ...dueIds, ...UNPLANNED_IDS]);
   const idsToCancel = [
     ...new Set([
       ...[...pendingById.keys()].filter((id) => !validPendingIds.has(id)),
-      ...device.displayedIds.filter(
-        (id) => !validPendingIds.has(id) && !dueIds.has(id) && id !== TEST_NOTIFICATION_ID,
-      ),
+      ...device.displayedIds.filter((id) => !validDisplayedIds.has(id)),
     ]),
   ];
   if (!device.isPermitted) {

@@ -1,11 +1,10 @@
 import { toDayNumber, type CalendarDate } from '@/lib/dates/calendarDate';
+import { MAX_REMINDER_COUNT } from '@/lib/pill/reminderTimes';
 
 // No text names a brand, birth control, a period or a symptom.
 
-const MAX_REMINDERS_PER_DAY = 3;
-
 /**
- * These suit any hour and discreet mode. The count is not a multiple of MAX_REMINDERS_PER_DAY, so
+ * These suit any hour and discreet mode. The count is not a multiple of MAX_REMINDER_COUNT, so
  * that a user with one reminder time sees them all.
  */
 export const REMINDER_MESSAGES = [
@@ -44,7 +43,7 @@ export const REMINDER_MESSAGES = [
 ] as const;
 
 export function getReminderMessage(date: CalendarDate, reminderIndex: number): string {
-  const messageIndex = toDayNumber(date) * MAX_REMINDERS_PER_DAY + reminderIndex;
+  const messageIndex = toDayNumber(date) * MAX_REMINDER_COUNT + reminderIndex;
   return REMINDER_MESSAGES[messageIndex % REMINDER_MESSAGES.length] ?? REMINDER_MESSAGES[0];
 }
 

@@ -4,7 +4,8 @@ export type SmartCaseFailure =
   | 'locationOff'
   | 'unsupported'
   | 'unreachable'
-  | 'malformedPacket';
+  | 'malformedPacket'
+  | 'saveFailed';
 
 export class SmartCaseError extends Error {
   readonly failure: SmartCaseFailure;
@@ -14,4 +15,8 @@ export class SmartCaseError extends Error {
     this.name = 'SmartCaseError';
     this.failure = failure;
   }
+}
+
+export function getFailure(error: unknown): SmartCaseFailure {
+  return error instanceof SmartCaseError ? error.failure : 'unreachable';
 }

@@ -32,7 +32,7 @@ jest.mock('@notifee/react-native', () => {
     'requestPermission',
     'setNotificationCategories',
   ];
-  require('react-native').NativeModules.NotifeeApiModule = {
+  jest.requireActual('react-native').NativeModules.NotifeeApiModule = {
     ANDROID_API_LEVEL: 35,
     ...Object.fromEntries(methodNames.map((name) => [name, jest.fn()])),
   };

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type {
   AlertTimes,
@@ -50,6 +50,8 @@ const initialState: RemindersState = {
   },
 };
 
+export const reconciliationRequested = createAction('reminders/reconciliationRequested');
+
 export const remindersSlice = createSlice({
   name: 'reminders',
   initialState,
@@ -68,7 +70,10 @@ export const remindersSlice = createSlice({
       state.transient.systemStatus = Object.assign(state.transient.systemStatus ?? {}, payload);
     },
     reconciliationSucceeded(state, { payload }: PayloadAction<ReconciliationResult>) {
-      state.alertTimes = payload.alertTimes;
+      // Keeping the reference when nothing changed avoids a storage write.
+      if (JSON.stringify(state.alertTimes) !== JSON.stringify(payload.alertTimes)) {
+        state.alertTimes = payload.alertTimes;
+      }
       state.transient.pendingNotifications = payload.pendingNotifications;
       state.transient.schedulingKey = payload.schedulingKey;
       state.transient.hasReconciliationFailed = false;

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { MAX_LOG_RECORDS } from '@/lib/smartCase/packets';
 import type { SmartCaseFailure } from '@/lib/smartCase/SmartCaseError';
@@ -40,6 +40,8 @@ export function isSameEvent(first: CaseEvent, second: CaseEvent): boolean {
   return first.deviceId === second.deviceId && first.openedAt === second.openedAt;
 }
 
+export const caseSyncRequested = createAction('smartCase/caseSyncRequested');
+
 export const smartCaseSlice = createSlice({
   name: 'smartCase',
   initialState,
@@ -70,13 +72,15 @@ export const smartCaseSlice = createSlice({
         .slice(0, -MAX_CONSUMED_EVENTS);
       state.events = state.events.filter((event) => !expiredEvents.includes(event));
     },
-    caseEventConsumed(state, { payload }: PayloadAction<CaseEvent>) {
-      const event = state.events.find((storedEvent) => isSameEvent(storedEvent, payload));
-      if (event !== undefined) event.consumed = true;
-    },
-    caseEventRestored(state, { payload }: PayloadAction<CaseEvent>) {
-      const event = state.events.find((storedEvent) => isSameEvent(storedEvent, payload));
-      if (event !== undefined) event.consumed = false;
+    caseEventsUpdated(
+      state,
+      { payload }: PayloadAction<{ events: CaseEvent[]; consumed: boolean }>,
+    ) {
+      for (const storedEvent of state.events) {
+        if (payload.events.some((event) => isSameEvent(event, storedEvent))) {
+          storedEvent.consumed = payload.consumed;
+        }
+      }
     },
   },
 });
@@ -88,6 +92,5 @@ export const {
   caseSyncSucceeded,
   caseSyncFailed,
   caseEventReceived,
-  caseEventConsumed,
-  caseEventRestored,
+  caseEventsUpdated,
 } = smartCaseSlice.actions;
