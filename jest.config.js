@@ -14,6 +14,7 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 function createProjectConfig(platform) {
+  const caller = { name: 'metro', bundler: 'metro', platform };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -22,7 +23,12 @@ function createProjectConfig(platform) {
     modulePathIgnorePatterns: ['<rootDir>/server/.venv/', '<rootDir>/dist/'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     transform: {
-      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+      // As in the app's bundle, React Compiler transforms the components and hooks.
+      '^(?!.*node_modules).*/(app|components|hooks)/(?!.*\\.test\\.).*\\.tsx?$': [
+        'babel-jest',
+        { caller: { ...caller, supportsReactCompiler: true } },
+      ],
+      '\\.[jt]sx?$': ['babel-jest', { caller }],
     },
     transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.js'],

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 
-import { PrivacyCover } from './PrivacyCover';
+import { PrivacyCover, PrivacyCoverContext } from './PrivacyCover';
 
 interface ModalLayerProps {
   label: string;
@@ -26,6 +26,7 @@ export function ModalLayer({
   children,
 }: ModalLayerProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const isCovered = use(PrivacyCoverContext) !== null;
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -35,7 +36,7 @@ export function ModalLayer({
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
+      onRequestClose={() => !isCovered && onClose()}
     >
       <PrivacyCover>
         <KeyboardAvoidingView
