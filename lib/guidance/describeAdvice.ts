@@ -1,7 +1,7 @@
 import { getLocalDate } from '@/lib/dates/timeZone';
 import type { Formatters } from '@/lib/format/createFormatters';
 import { formatCount, formatList } from '@/lib/format/text';
-import { formatDoseName } from '@/lib/pill/doseText';
+import { createDoseText } from '@/lib/pill/createDoseText';
 import type { ScheduledDose } from '@/lib/pill/types';
 
 import type { MissedPillAdvice } from './advice';
@@ -46,9 +46,10 @@ function describeMissedPills(doses: ScheduledDose[], { formatDate }: Formatters)
 
 function describeNextPill(dose: ScheduledDose, context: AdviceTextContext): string {
   const { table, formatters, now, timeZone } = context;
+  const doseText = createDoseText(getLocalDate(now, timeZone), timeZone, formatters);
   return fillTemplate(dose.dueAt > now ? table.text.takeNextPill : table.text.takeDuePill, {
-    pill: formatDoseName(dose, now, timeZone, formatters),
-    time: formatters.formatInstantTime(dose.dueAt, timeZone),
+    pill: doseText.formatDoseName(dose),
+    time: doseText.formatTime(dose.dueAt),
   });
 }
 

@@ -3,7 +3,7 @@ import { getLocalDate } from '@/lib/dates/timeZone';
 
 import { getDoseStatus, ON_TIME_WINDOW_MS } from './doseStatus';
 import { getSavedPacks } from './savedPacks';
-import { listScheduledDoses } from './scheduledDoses';
+import { findDoseOnDate, listScheduledDoses } from './scheduledDoses';
 import type { PillData, ScheduledDose } from './types';
 
 /** Zones differ by up to 26 hours, and a dose stays pending for up to 24 more. */
@@ -33,7 +33,7 @@ export function isDoseReached(dose: ScheduledDose, now: number, timeZone: string
 
 /**
  * Returns the dose that Today shows: the earliest one still pending, else the latest one reached.
- * Returns null on no pill and before the first pack starts.
+ * Returns null on no pill and while a pack has yet to start.
  */
 export function getCurrentDose(
   pillData: PillData,
@@ -41,8 +41,17 @@ export function getCurrentDose(
   timeZone: string,
 ): ScheduledDose | null {
   if (getSavedPacks(pillData).followedPack === null) return null;
-  const doses = listNearbyDoses(pillData, now, timeZone).filter((dose) =>
-    isDoseReached(dose, now, timeZone),
-  );
-  return doses.find((dose) => getDoseStatus(dose, now) === 'pending') ?? doses.at(-1) ?? null;
+  const doses = listNearbyDoses(pillData, now, timeZone);
+  const reachedDoses = doses.filter((dose) => isDoseReached(dose, now, timeZone));
+  const dose =
+    reachedDoses.find((candidate) => getDoseStatus(candidate, now) === 'pending') ??
+    reachedDoses.at(-1);
+  // The last dose of a stopped pack has no dose on the following day.
+  return dose && findDoseOnDate(pillData, addDays(dose.date, 1)) ? dose : null;
+}
+
+/** Returns the first active pill after `dose`. */
+export function findNextActiveDose(pillData: PillData, dose: ScheduledDose): ScheduledDose | null {
+  const range = { startDate: addDays(dose.date, 1), endDate: addDays(dose.pack.lastDate, 1) };
+  return listScheduledDoses(pillData, range).find((candidate) => candidate.isActive) ?? null;
 }

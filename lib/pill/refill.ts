@@ -5,6 +5,9 @@ import { getTabletCount } from './regimen';
 import { getLatestPack } from './scheduledPacks';
 import type { PillData } from './types';
 
+export const MAX_PACKS_ON_HAND = 99;
+export const MAX_REFILL_ALERT_DAYS = 60;
+
 export interface Refill {
   /** The final pack on hand. Its id stays the same from projection to record. */
   packId: string;

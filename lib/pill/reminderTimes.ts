@@ -1,20 +1,22 @@
 import type { ClockTime } from '@/lib/dates/calendarDate';
-import { DAY_MS } from '@/lib/dates/durations';
+import { DAY_MS, HOUR_MS } from '@/lib/dates/durations';
 
-import type { ScheduledDose } from './types';
+import { getLatestSegment } from './dueTimes';
+import type { ScheduledDose, ScheduledPack } from './types';
 
 export const MAX_REMINDER_COUNT = 3;
+export const DEFAULT_REMINDER_TIME = '21:00';
 
 function toMsAfterMidnight(time: ClockTime): number {
   return Date.parse(`1970-01-01T${time}:00Z`);
 }
 
-export function addToClockTime(time: ClockTime, durationMs: number): ClockTime {
+function addToClockTime(time: ClockTime, durationMs: number): ClockTime {
   return new Date(toMsAfterMidnight(time) + durationMs).toISOString().slice(11, 16);
 }
 
 /** Later reminder times follow the first, across midnight too. */
-export function getReminderOffsetMs(firstTime: ClockTime, time: ClockTime): number {
+function getReminderOffsetMs(firstTime: ClockTime, time: ClockTime): number {
   return (toMsAfterMidnight(time) - toMsAfterMidnight(firstTime) + DAY_MS) % DAY_MS;
 }
 
@@ -28,11 +30,30 @@ export function sortReminderTimes(times: ClockTime[]): ClockTime[] {
   );
 }
 
-export function listReminderOffsetsMs(times: ClockTime[]): number[] {
+function listReminderOffsetsMs(times: ClockTime[]): number[] {
   return times.map((time) => getReminderOffsetMs(times[0] ?? time, time));
 }
 
 /** Returns the dose's 1 to 3 reminder instants by `reminderIndex`. The first is its `dueAt`. */
 export function listReminderInstants(dose: ScheduledDose): number[] {
   return listReminderOffsetsMs(dose.pack.reminderTimes).map((offsetMs) => dose.dueAt + offsetMs);
+}
+
+/** Starts from the schedule's time, which a merge can leave different from `reminderTimes[0]`. */
+export function getReminderTimes(pack: ScheduledPack): ClockTime[] {
+  const { reminderTime } = getLatestSegment(pack);
+  return listReminderOffsetsMs(pack.reminderTimes).map((offsetMs) =>
+    addToClockTime(reminderTime, offsetMs),
+  );
+}
+
+export function listTimesAfterThreshold(times: ClockTime[], thresholdMs: number): ClockTime[] {
+  return times.filter((time) => getReminderOffsetMs(times[0] ?? time, time) > thresholdMs);
+}
+
+/** Returns the first whole number of hours after the last time that is not yet in `times`. */
+export function suggestReminderTime(times: ClockTime[]): ClockTime {
+  let time = times.at(-1) ?? DEFAULT_REMINDER_TIME;
+  while (times.includes(time)) time = addToClockTime(time, HOUR_MS);
+  return time;
 }

@@ -13,8 +13,9 @@ import { listProjectedPacks } from './scheduledPacks';
 import type { PackWrite, PillData, ScheduledPack } from './types';
 
 export interface ScheduleChange {
-  scheduleTimeZone: string;
-  /** Present for an edit and absent for a zone change. */
+  /** Present for a zone change. */
+  scheduleTimeZone?: string;
+  /** Present for an edit. */
   reminderTimes?: ClockTime[];
 }
 
@@ -72,15 +73,17 @@ export function planRescheduleWrites(
   for (const pack of packs.filter(
     ({ lastDate }) => lastDate >= addDays(today, -NEARBY_DAY_COUNT),
   )) {
+    const latestSegment = getLatestSegment(pack);
     const target = {
-      reminderTime: reminderTimes?.[0] ?? getLatestSegment(pack).reminderTime,
-      timeZone: change.scheduleTimeZone,
+      reminderTime: reminderTimes?.[0] ?? latestSegment.reminderTime,
+      timeZone: change.scheduleTimeZone ?? latestSegment.timeZone,
     };
     const changes: Partial<PackFields> = {
       ...(reminderTimes && { reminderTimes }),
-      scheduleSegments: rewritesSchedule
-        ? [{ ...target, firstDayIndex: 0, changedAt: null }]
-        : appendSegment(pillData, pack, target, now),
+      scheduleSegments:
+        rewritesSchedule && !isSameTarget(latestSegment, target)
+          ? [{ ...target, firstDayIndex: 0, changedAt: null }]
+          : appendSegment(pillData, pack, target, now),
     };
     const isPreviousDoseAhead = pack.previousDueAt !== null && Date.parse(pack.previousDueAt) > now;
     if (previousPack?.id === pack.previousPackId && isPreviousDoseAhead) {

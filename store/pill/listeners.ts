@@ -6,7 +6,7 @@ import { recordsWritten } from '@/store/records/actions';
 import { selectUser } from '@/store/session/selectors';
 import { signedIn } from '@/store/session/sessionSlice';
 import { selectStorageStatus } from '@/store/storageStatus/selectors';
-import { selectHasCompletedFirstPull } from '@/store/sync/selectors';
+import { selectHasCompletedFirstPull } from '@/store/session/selectors';
 import { pullCompleted } from '@/store/sync/syncSlice';
 import type { AppStartListening, RootState } from '@/store/types';
 

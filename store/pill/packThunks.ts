@@ -1,4 +1,5 @@
 import { createPack, type PackSettings } from '@/lib/pill/createPack';
+import { getPacksOnHandAfter } from '@/lib/pill/nextPackDefaults';
 import {
   findFirstSkippableDose,
   planConfirmWrites,
@@ -43,7 +44,7 @@ function replacePackDays(pillData: PillData, writes: PackWrite[], startDate: str
   };
 }
 
-export function startPack(settings: NewPackSettings): AppThunk {
+function startPack(settings: NewPackSettings): AppThunk {
   return (dispatch, getState, { createUuid }) => {
     const { pillData, now, timeZone } = dispatch(readPillContext());
     const scheduleTimeZone = selectScheduleTimeZone(getState());
@@ -58,6 +59,20 @@ export function setUpPack(settings: NewPackSettings, travelMode: TravelMode): Ap
     dispatch(saveProfile({ travelMode, homeTimeZone: selectHomeTimeZone(getState()) }));
     dispatch(startPack(settings));
     dispatch(packSetUp());
+  };
+}
+
+/** Starts another pack of the current pill with the same settings. */
+export function startNextPack(
+  start: Pick<NewPackSettings, 'startDate' | 'hasTakenEarlierPills'>,
+): AppThunk {
+  return (dispatch) => {
+    const { pillData, today } = dispatch(readPillContext());
+    const pack = getLatestPack(pillData, today);
+    if (pack === null) return;
+    const { pillType, reminderTimes, refillAlertDaysBefore } = pack;
+    const packsOnHand = getPacksOnHandAfter(pillData, pack, today);
+    dispatch(startPack({ ...start, pillType, reminderTimes, packsOnHand, refillAlertDaysBefore }));
   };
 }
 

@@ -10,12 +10,20 @@ import { timeZoneObserved } from './pillSlice';
 import { readPillContext } from './readPillContext';
 import { selectScheduleTimeZone, selectTravelMode } from './selectors';
 
-/** Moves the doses still ahead to this device's schedule zone, and to `reminderTimes` if given. */
-export function rescheduleDoses(reminderTimes?: ClockTime[]): AppThunk {
+/** Moves the doses still ahead to this device's schedule zone. */
+export function rescheduleDoses(): AppThunk {
   return (dispatch, getState) => {
     const { pillData, now, timeZone } = dispatch(readPillContext());
-    const change = { scheduleTimeZone: selectScheduleTimeZone(getState()), reminderTimes };
+    const change = { scheduleTimeZone: selectScheduleTimeZone(getState()) };
     dispatch(applyPackWrites(planRescheduleWrites(pillData, change, now, timeZone)));
+  };
+}
+
+/** `reminderTimes` are on the clock that the schedule already follows. */
+export function changeReminderTimes(reminderTimes: ClockTime[]): AppThunk {
+  return (dispatch) => {
+    const { pillData, now, timeZone } = dispatch(readPillContext());
+    dispatch(applyPackWrites(planRescheduleWrites(pillData, { reminderTimes }, now, timeZone)));
   };
 }
 

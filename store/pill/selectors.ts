@@ -1,4 +1,5 @@
-import { createSelector, createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { getMissedPillAdvice } from '@/lib/guidance/advice';
 import type { BackupAdvice } from '@/lib/guidance/BackupAdvice';
@@ -6,7 +7,8 @@ import { BUNDLED_GUIDANCE_TABLE, isTableUpgrade } from '@/lib/guidance/table';
 import { getCurrentDose } from '@/lib/pill/currentDose';
 import { getRefill } from '@/lib/pill/refill';
 import { getSavedPacks } from '@/lib/pill/savedPacks';
-import { getCurrentPack, getLatestPack } from '@/lib/pill/scheduledPacks';
+import { listPackDoses } from '@/lib/pill/scheduledDoses';
+import { getCurrentPack, getLatestPack, listProjectedPacks } from '@/lib/pill/scheduledPacks';
 import type { PillData } from '@/lib/pill/types';
 import type { TravelMode } from '@/lib/records/types';
 import { selectNow, selectTimeZone, selectToday } from '@/store/clock/selectors';
@@ -47,22 +49,38 @@ export const selectSavedPacks = createSelector([selectPillData], getSavedPacks);
 /** Null on no pill. */
 export const selectCurrentPack = createSelector([selectPillData, selectToday], getCurrentPack);
 
+/** The first dose of the current pack, or null on no pill. */
+export const selectFirstDose = createSelector(
+  [selectPillData, selectCurrentPack],
+  (pillData, pack) => pack && (listPackDoses(pillData, pack)[0] ?? null),
+);
+
 export const selectLatestPack = createSelector([selectPillData, selectToday], getLatestPack);
+
+/** Newest first. */
+export const selectEarlierPacks = createSelector(
+  [selectPillData, selectToday, selectCurrentPack],
+  (pillData, today, currentPack) =>
+    [...getSavedPacks(pillData).timeline, ...listProjectedPacks(pillData, today)]
+      .filter((pack) => currentPack === null || pack.startDate < currentPack.startDate)
+      .reverse(),
+);
 
 export const selectRefill = createSelector([selectPillData, selectToday], getRefill);
 
-// The default cache keeps a result for every primitive argument, so it would grow each minute.
-const createClockSelector = createSelectorCreator(lruMemoize);
+/** The result keeps its identity while it is shallowly equal, so a clock tick renders nothing. */
+export function createScheduleSelector<Result>(
+  compute: (pillData: PillData, now: number, timeZone: string) => Result,
+): (state: RootState) => Result {
+  return createSelector([selectPillData, selectNow, selectTimeZone], compute, {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: shallowEqual },
+  });
+}
 
-export const selectCurrentDose = createClockSelector(
-  [selectPillData, selectNow, selectTimeZone],
-  getCurrentDose,
-);
+export const selectCurrentDose = createScheduleSelector(getCurrentDose);
 
-export const selectMissedPillAdvice = createClockSelector(
-  [selectPillData, selectNow, selectTimeZone],
-  getMissedPillAdvice,
-);
+export const selectMissedPillAdvice = createScheduleSelector(getMissedPillAdvice);
 
 export const selectHasCompletedOnboarding = createSelector(
   [selectPacks, (state: RootState) => state.pill.isOnboardingSkipped],
@@ -71,10 +89,6 @@ export const selectHasCompletedOnboarding = createSelector(
 
 export function selectIsSetupCardDismissed(state: RootState): boolean {
   return state.pill.isSetupCardDismissed;
-}
-
-export function selectConfirmedPackId(state: RootState): string | null {
-  return state.pill.confirmedPackId;
 }
 
 export function selectBackupAdviceRecords(state: RootState): BackupAdvice[] {

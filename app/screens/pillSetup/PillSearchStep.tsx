@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { SectionCard } from '@/components/SectionCard';
+import { TextField } from '@/components/TextField';
+import { colors, tabColors } from '@/constants/colors';
+import type { PillProduct } from '@/constants/pillCatalog';
+import { SECTION_GAP, spacing } from '@/constants/spacing';
+import { useServices } from '@/hooks/useServices';
+import { formatCount } from '@/lib/format/text';
+import { searchCatalog } from '@/lib/pill/searchCatalog';
+
+import { ProductRow } from './ProductRow';
+
+interface PillSearchStepProps {
+  /** `product` is null for a custom pill. */
+  onSelect: (product: PillProduct | null) => void;
+  onSkip?: () => void;
+}
+
+export function PillSearchStep({ onSelect, onSkip }: PillSearchStepProps): ReactElement {
+  const { locale } = useServices();
+  const [query, setQuery] = useState('');
+  const products = searchCatalog(query, locale.regionCode);
+
+  return (
+    <Screen
+      title="Which pill do you take?"
+      subtitle="Step 1 of 4"
+      isScrollable={false}
+      footer={onSkip && <Button label="Skip for now" variant="text" onPress={onSkip} />}
+    >
+      <SectionCard color={tabColors.pill} style={styles.section}>
+        <TextField
+          label="Search pills"
+          isLabelHidden
+          icon="magnify"
+          placeholder="Brand, ingredient or 24/4"
+          value={query}
+          onChangeText={setQuery}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          accessory={
+            query !== '' && (
+              <IconButton
+                icon="close"
+                size={20}
+                label="Clear search"
+                onPress={() => setQuery('')}
+              />
+            )
+          }
+        />
+        <FlatList
+          key={query}
+          data={products}
+          keyExtractor={(product) => product.id}
+          renderItem={({ item }) => <ProductRow product={item} onPress={() => onSelect(item)} />}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          automaticallyAdjustKeyboardInsets
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <ListRow
+                icon="pencil-outline"
+                iconColor={tabColors.pill}
+                title="Custom pill"
+                subtitle="Not listed? Enter its days yourself."
+                onPress={() => onSelect(null)}
+              />
+              {products.length > 0 && (
+                <AppText variant="caption" color={colors.secondaryText} aria-live="polite">
+                  {formatCount(products.length, 'pill')}
+                </AppText>
+              )}
+            </View>
+          }
+          ListEmptyComponent={
+            <EmptyState
+              icon="magnify"
+              color={tabColors.pill}
+              title="No pill by that name"
+              message="Check the spelling on your pack, try an ingredient, or add it as a custom pill."
+            />
+          }
+        />
+      </SectionCard>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { flex: 1, paddingBottom: 0 },
+  list: { gap: SECTION_GAP, paddingBottom: spacing.lg },
+  header: { gap: spacing.md },
+});

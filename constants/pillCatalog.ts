@@ -1,0 +1,22 @@
+import type { PillType } from '@/lib/records/types';
+
+import products from './pillCatalogProducts.json';
+
+export interface PillProduct extends Omit<PillType, 'isCustom'> {
+  region: 'US' | 'UK';
+  isGeneric: boolean;
+  /** The progestin first, then any estrogen, each with its strength. */
+  ingredients: string[];
+  /** "21 active + 7 iron". It tells apart generics that share a name. */
+  packStructure: string;
+  /** The RxNorm concept id of a US pack. */
+  rxcui: string | null;
+}
+
+/** Saved packs refer to a product's `id`, so an id never changes. */
+export const PILL_CATALOG = products as PillProduct[];
+
+export const PILL_CATALOG_CREDIT =
+  'The pill catalog uses RxNorm data from the U.S. National Library of Medicine, and NHS ' +
+  'formulary pages for UK pills. The National Library of Medicine does not endorse Daypearl, and ' +
+  'the data may not be current.';

@@ -1,0 +1,27 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import {
+  findDisplacedDose,
+  findIntervalLimit,
+  isPillUseInDoubt,
+  listShiftSteps,
+} from '@/lib/pill/packChecks';
+import { selectToday } from '@/store/clock/selectors';
+import type { RootState } from '@/store/types';
+
+import { createScheduleSelector, selectCurrentPack, selectPillData } from './selectors';
+
+export const selectDisplacedDose = createScheduleSelector(findDisplacedDose);
+
+export const selectIntervalLimit = createScheduleSelector(findIntervalLimit);
+
+export const selectShiftSteps = createScheduleSelector(listShiftSteps);
+
+const selectIsPillUseInDoubt = createSelector([selectPillData, selectToday], isPillUseInDoubt);
+
+/** Asks once for each pack. */
+export function selectShouldConfirmPillUse(state: RootState): boolean {
+  return (
+    selectIsPillUseInDoubt(state) && selectCurrentPack(state)?.id !== state.pill.confirmedPackId
+  );
+}
