@@ -36,6 +36,8 @@ export interface EntryChanges {
   changes: Partial<EntryFields>;
 }
 
+export type DoseChanges = DoseFields & Pick<Dose, 'packId' | 'dayIndex'>;
+
 /** Ignores a write without a user, such as a pending autosave that runs after sign-out. */
 function writeRecords(records: TableRecord[], op: RecordWrite['op'] = 'upsert'): AppThunk {
   return (dispatch, getState, { createUuid }) => {
@@ -87,20 +89,31 @@ export function deleteEntry(date: CalendarDate): AppThunk {
   };
 }
 
-export function saveDose(
-  { packId, dayIndex, ...fields }: DoseFields & Pick<Dose, 'packId' | 'dayIndex'>,
-  origin: WriteOrigin = 'user',
-): AppThunk {
+/** Saves any number of doses in one action. */
+export function saveDoses(items: DoseChanges[], origin: WriteOrigin = 'user'): AppThunk {
   return (dispatch, getState, { clock }) => {
-    const stored = selectDosesByPack(getState())[packId]?.[dayIndex] ?? {
-      id: getDoseId(packId, dayIndex),
-      packId,
-      dayIndex,
-      ...UNWRITTEN_METADATA,
-    };
-    const dose = stampChanges(DOSE_FIELD_GROUPS, stored, fields, { now: clock.getNow(), origin });
-    if (dose !== null) dispatch(writeRecords([{ table: 'doses', payload: dose as Dose }]));
+    const dosesByPack = selectDosesByPack(getState());
+    const context = { now: clock.getNow(), origin };
+    const changedDoses = new Map<string, Dose>();
+    for (const { packId, dayIndex, ...fields } of items) {
+      const key = `${packId}/${dayIndex}`;
+      const stored = changedDoses.get(key) ??
+        dosesByPack[packId]?.[dayIndex] ?? {
+          id: getDoseId(packId, dayIndex),
+          packId,
+          dayIndex,
+          ...UNWRITTEN_METADATA,
+        };
+      const dose = stampChanges(DOSE_FIELD_GROUPS, stored, fields, context);
+      if (dose !== null) changedDoses.set(key, dose as Dose);
+    }
+    const doses = [...changedDoses.values()];
+    dispatch(writeRecords(doses.map((payload) => ({ table: 'doses', payload }))));
   };
+}
+
+export function saveDose(changes: DoseChanges, origin: WriteOrigin = 'user'): AppThunk {
+  return saveDoses([changes], origin);
 }
 
 /** `changes` must hold every field when no pack is stored under `id`. */
