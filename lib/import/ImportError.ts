@@ -1,6 +1,7 @@
 export type ImportErrorCode =
   | 'too_large'
   | 'archive'
+  | 'workbook'
   | 'unreadable'
   | 'encoding'
   | 'empty'

@@ -4,13 +4,12 @@ const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 
 const ZIP_SIGNATURE = 'PK\u0003\u0004';
-const ARCHIVE_FILE_NAME = /\.(zip|xlsx|ods|numbers)$/i;
 
 function createArchiveError(): ImportError {
   return new ImportError(
     'archive',
-    'This is a ZIP archive or a spreadsheet workbook. Unzip it and choose the file inside ' +
-      '(for Clue, measurements.json), or save the workbook as CSV.',
+    'This is a ZIP archive. Unzip it in your Files app, then choose the file inside. ' +
+      'For Clue, that’s measurements.json.',
   );
 }
 
@@ -26,7 +25,13 @@ function checkFileSize(sizeBytes: number): void {
 
 /** Runs before the file is read. iOS cannot read an archive as text, so its name must tell. */
 export function checkFileMetadata(fileName: string, sizeBytes: number): void {
-  if (ARCHIVE_FILE_NAME.test(fileName)) throw createArchiveError();
+  if (/\.zip$/i.test(fileName)) throw createArchiveError();
+  if (/\.(xlsx?|ods|numbers)$/i.test(fileName)) {
+    throw new ImportError(
+      'workbook',
+      'This is a spreadsheet workbook. Save or export it as “CSV UTF-8”, then choose that file.',
+    );
+  }
   checkFileSize(sizeBytes);
 }
 

@@ -11,7 +11,7 @@ import { refreshClock } from '@/store/clock/thunks';
 import { persistState } from '@/store/persistence/thunks';
 import { selectPillData } from '@/store/pill/selectors';
 import { selectEntriesByMonth } from '@/store/records/selectors';
-import { saveDose, saveEntries, savePack } from '@/store/records/thunks';
+import { saveDoses, saveEntries, savePack } from '@/store/records/thunks';
 import { selectUser } from '@/store/session/selectors';
 import type { AppThunk } from '@/store/types';
 
@@ -81,7 +81,8 @@ function importEntries(entries: ImportedEntry[], isRepeatImport: boolean): AppTh
 function importPacks(packs: ImportedPack[]): AppThunk {
   return (dispatch) => {
     for (const { id, fields } of packs) dispatch(savePack(id, fields, 'automatic'));
-    for (const dose of packs.flatMap(({ doses }) => doses)) dispatch(saveDose(dose, 'automatic'));
+    const doses = packs.flatMap((pack) => pack.doses);
+    dispatch(saveDoses(doses, 'automatic'));
   };
 }
 

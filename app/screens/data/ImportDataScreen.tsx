@@ -87,10 +87,11 @@ export function ImportDataScreen(): ReactElement {
         <Screen
           key={step.name}
           title={TITLE}
+          subtitle={fileName}
           onBack={showInstructions}
           footer={hasChanges(prepared.preview) ? importButton : chooseAgainButton}
         >
-          <ImportPreviewSections fileName={fileName} preview={prepared.preview} />
+          <ImportPreviewSections preview={prepared.preview} />
         </Screen>
       );
     }

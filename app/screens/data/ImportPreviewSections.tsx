@@ -7,41 +7,23 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionCard } from '@/components/SectionCard';
 import { categoryColors, colors, tabColors } from '@/constants/colors';
-import { ENTRY_CATEGORIES } from '@/constants/entryOptions';
 import { formatCount } from '@/lib/format/text';
 import { hasChanges, type ImportPreview } from '@/lib/import/createImportPreview';
 
+import { CategoryTiles } from './CategoryTiles';
 import { CountedGroupRow } from './CountedGroupRow';
 import { ImportSummary } from './ImportSummary';
 import { ASSUMPTION_TEXTS, SKIP_TEXTS } from './importText';
 
-interface ImportPreviewSectionsProps {
-  fileName: string;
-  preview: ImportPreview;
-}
-
-export function ImportPreviewSections({
-  fileName,
-  preview,
-}: ImportPreviewSectionsProps): ReactElement {
+export function ImportPreviewSections({ preview }: { preview: ImportPreview }): ReactElement {
   const { categories, keptDayCount, packCount, doseCount, assumptions, skipped } = preview;
   return (
     <>
-      <ImportSummary fileName={fileName} preview={preview} />
+      <ImportSummary preview={preview} />
 
       {categories.length > 0 && (
         <SectionCard color={colors.primary} icon="book-plus-outline" title="For your journal">
-          <RowGroup>
-            {categories.map(({ category, dayCount }) => (
-              <ListRow
-                key={category}
-                icon={ENTRY_CATEGORIES[category].icon}
-                iconColor={categoryColors[category]}
-                title={ENTRY_CATEGORIES[category].label}
-                value={formatCount(dayCount, 'day')}
-              />
-            ))}
-          </RowGroup>
+          <CategoryTiles categories={categories} />
         </SectionCard>
       )}
 

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { EmptyState } from '@/components/EmptyState';
+import { InlineMessage } from '@/components/InlineMessage';
 import { SectionCard } from '@/components/SectionCard';
 import { colors, tabColors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
@@ -11,41 +13,51 @@ import { hasChanges, type ImportPreview } from '@/lib/import/createImportPreview
 
 import { SOURCE_TITLES } from './importText';
 
-interface ImportSummaryProps {
-  fileName: string;
-  preview: ImportPreview;
-}
-
-function getHeadline({ changedDayCount, packCount, fileDayCount }: ImportPreview): string {
-  if (changedDayCount > 0) return `${formatCount(changedDayCount, 'day')} to add`;
-  if (packCount > 0) return `${formatCount(packCount, 'pack')} to add`;
-  return fileDayCount > 0 ? 'Nothing new to add' : 'Nothing to import';
-}
-
-function getExplanation(preview: ImportPreview): string | null {
-  if (preview.fileDayCount === 0) {
-    return hasChanges(preview) ? null : 'This file has no logged days that Daypearl can use.';
-  }
-  const unchangedDayCount = preview.fileDayCount - preview.changedDayCount;
-  if (unchangedDayCount === 0) return null;
-  return `Your journal already covers ${formatCount(unchangedDayCount, 'day')} in this file.`;
-}
-
-export function ImportSummary({ fileName, preview }: ImportSummaryProps): ReactElement {
+export function ImportSummary({ preview }: { preview: ImportPreview }): ReactElement {
   const { formatDateRange } = useFormatters();
-  const explanation = getExplanation(preview);
+  const { source, dateRange, fileDayCount, changedDayCount, packCount, skipped } = preview;
+  const dates = dateRange && formatDateRange(dateRange, 'shortWithYear');
+  const skippedCount = skipped.reduce((total, { count }) => total + count, 0);
+
+  if (!hasChanges(preview)) {
+    return (
+      <SectionCard color={tabColors.journal}>
+        <EmptyState
+          icon={dates ? 'book-check-outline' : 'file-outline'}
+          color={tabColors.journal}
+          title={dates ? 'Nothing new to add' : 'Nothing to import'}
+          message={
+            dates
+              ? `Your journal already covers this file, ${dates}.`
+              : 'This file has no logged days that Daypearl can use.'
+          }
+        />
+      </SectionCard>
+    );
+  }
+
   return (
     <SectionCard color={tabColors.journal} style={styles.section}>
       <AppText variant="caption" color={colors.secondaryText}>
-        {SOURCE_TITLES[preview.source]} · {fileName}
+        {SOURCE_TITLES[source]}
       </AppText>
       <AppText role="heading" variant="title" aria-live="polite">
-        {getHeadline(preview)}
+        {changedDayCount > 0 ? formatCount(changedDayCount, 'day') : formatCount(packCount, 'pack')}{' '}
+        to add
       </AppText>
-      {preview.dateRange && (
-        <AppText>{formatDateRange(preview.dateRange, 'shortWithYear')}</AppText>
+      {dates && <AppText>{dates}</AppText>}
+      {fileDayCount > changedDayCount && (
+        <InlineMessage
+          tone="info"
+          message={`Your journal already covers ${formatCount(fileDayCount - changedDayCount, 'day')}.`}
+        />
       )}
-      {explanation !== null && <AppText color={colors.secondaryText}>{explanation}</AppText>}
+      {skippedCount > 0 && (
+        <InlineMessage
+          tone="warning"
+          message={`${formatCount(skippedCount, 'item')} can’t be imported. See why below.`}
+        />
+      )}
     </SectionCard>
   );
 }

@@ -21,6 +21,7 @@ export const SOURCE_TITLES: Record<ImportSource, string> = {
 export const ERROR_TITLES: Record<ImportErrorCode, string> = {
   too_large: 'This file is too large',
   archive: 'Unzip this file first',
+  workbook: 'Save this file as CSV first',
   unreadable: 'This file won’t open',
   encoding: 'This file can’t be read as text',
   empty: 'There’s nothing in this file',
