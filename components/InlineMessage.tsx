@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
@@ -22,11 +22,16 @@ interface InlineMessageProps {
 /** A short message beside the field or button that it concerns. */
 export function InlineMessage({ message, tone = 'error' }: InlineMessageProps): ReactElement {
   const { icon, color } = TONES[tone];
+
+  useEffect(() => {
+    if (tone === 'error') AccessibilityInfo.announceForAccessibility(message);
+  }, [tone, message]);
+
   return (
     <View
       accessible
       role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+
       style={styles.row}
     >
       <Icon name={icon} size={16} color={color} />

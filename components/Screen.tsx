@@ -1,7 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -11,6 +17,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
 import { SECTION_GAP, spacing } from '@/constants/spacing';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
 
 import { ScreenHeader } from './ScreenHeader';
 
@@ -53,7 +60,11 @@ export function Screen({
   const [hasPreviousScreen] = useState(() => !isTab && navigation?.canGoBack() === true);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = isTab ? 0 : insets.bottom;
-  const contentBottomInset = footer ? 0 : bottomInset;
+  const { fontScale } = useWindowDimensions();
+  // With large text a pinned footer would leave no room for the content.
+  const isFooterPinned =
+    Boolean(footer) && !(isScrollable && fontScale > FIXED_LAYOUT_MAX_FONT_SCALE);
+  const contentBottomInset = isFooterPinned ? 0 : bottomInset;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -70,7 +81,7 @@ export function Screen({
         <KeyboardAwareScrollView
           ref={scrollRef}
           tabIndex={0}
-          bottomOffset={(footer ? footerHeight : 0) + spacing.xl}
+          bottomOffset={(isFooterPinned ? footerHeight : 0) + spacing.xl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
@@ -79,13 +90,14 @@ export function Screen({
           ]}
         >
           {children}
+          {footer && !isFooterPinned && <View style={styles.footer}>{footer}</View>}
         </KeyboardAwareScrollView>
       ) : (
         <View style={[styles.fixedContent, { paddingBottom: contentBottomInset }, contentStyle]}>
           {children}
         </View>
       )}
-      {footer && (
+      {isFooterPinned && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
