@@ -16,6 +16,7 @@ export interface Condition {
   /** Stored in the profile's `enabledConditions`. */
   id: ConditionId;
   label: string;
+  summary: string;
   icon: IconName;
   /** In display order. A symptom that several sets list has one code. */
   symptomCodes: readonly SymptomCode[];
@@ -25,6 +26,7 @@ export const CONDITIONS: readonly Condition[] = [
   {
     id: 'migraine',
     label: 'Migraine',
+    summary: 'Head pain, aura, sensitivity',
     icon: 'head-flash-outline',
     symptomCodes: [
       'migraine',
@@ -42,6 +44,7 @@ export const CONDITIONS: readonly Condition[] = [
   {
     id: 'digestive',
     label: 'Digestive issues',
+    summary: 'Stomach pain, bloating, reflux',
     icon: 'stomach',
     symptomCodes: [
       'stomach_pain',
@@ -59,6 +62,7 @@ export const CONDITIONS: readonly Condition[] = [
   {
     id: 'perimenopause',
     label: 'Perimenopause',
+    summary: 'Hot flashes, sweats, brain fog',
     icon: 'sun-thermometer-outline',
     symptomCodes: [
       'hot_flashes',
@@ -76,6 +80,7 @@ export const CONDITIONS: readonly Condition[] = [
   {
     id: 'pcos',
     label: 'PCOS',
+    summary: 'Skin, hair, pelvic pain',
     icon: 'flower-outline',
     symptomCodes: [
       'acne',
@@ -93,6 +98,7 @@ export const CONDITIONS: readonly Condition[] = [
   {
     id: 'sleep',
     label: 'Sleep irregularity',
+    summary: 'Insomnia, waking, sleepiness',
     icon: 'sleep',
     symptomCodes: [
       'insomnia',
@@ -110,6 +116,7 @@ export const CONDITIONS: readonly Condition[] = [
   {
     id: 'depression',
     label: 'Depression',
+    summary: 'Low mood, interest, energy',
     icon: 'weather-pouring',
     symptomCodes: [
       'low_mood',
@@ -127,6 +134,7 @@ export const CONDITIONS: readonly Condition[] = [
   {
     id: 'anxiety',
     label: 'Anxiety',
+    summary: 'Worry, tension, restlessness',
     icon: 'thought-bubble-outline',
     symptomCodes: [
       'worry',
@@ -144,6 +152,7 @@ export const CONDITIONS: readonly Condition[] = [
   {
     id: 'panic',
     label: 'Panic attacks',
+    summary: 'Attacks and how they feel',
     icon: 'alarm-light-outline',
     symptomCodes: [
       'panic_attack',
@@ -161,6 +170,7 @@ export const CONDITIONS: readonly Condition[] = [
   {
     id: 'semaglutide',
     label: 'Semaglutide side effects',
+    summary: 'Nausea, appetite, digestion',
     icon: 'needle',
     symptomCodes: [
       'nausea',

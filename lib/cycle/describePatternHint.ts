@@ -1,6 +1,6 @@
 import { getDaysBetween, type CalendarDate } from '@/lib/dates/calendarDate';
 import type { Formatters } from '@/lib/format/createFormatters';
-import { getSymptomLabel } from '@/lib/symptoms/catalog';
+import { getSymptomNoun } from '@/lib/symptoms/catalog';
 
 import type { PatternHint } from './patternHints';
 
@@ -19,7 +19,7 @@ export function describePatternHint(
   today: CalendarDate,
   formatters: Formatters,
 ): string {
-  return `${getSymptomLabel(hint.code)} ${describeDate(hint.date, today, formatters)}`;
+  return `${getSymptomNoun(hint.code)} ${describeDate(hint.date, today, formatters)}`;
 }
 
 /** "Logged on days 14 to 15 in 3 of your last 3 cycles". */

@@ -1,7 +1,7 @@
 import { buildPeriods } from '@/dev/testing/buildPeriods';
 import { EMPTY_ENTRY_FIELDS } from '@/lib/records/entryFields';
 
-import { findSymptomPatterns, listPatternCycleDates } from './patterns';
+import { findSymptomPatterns, listPatternCycleRanges } from './patterns';
 
 function buildCycle(cycleDays, fields = { body: ['headache'] }) {
   return Array.from({ length: 28 }, (_, dayOffset) =>
@@ -47,10 +47,9 @@ test('includes negative moods, but neither other moods nor wellness items', () =
 });
 
 test('compares the last three completed cycles', () => {
-  const cycleDates = listPatternCycleDates(buildPeriods([30, 31, 28, 31], '2027-04-01'));
-  expect(cycleDates.map((dates) => [dates[0], dates.at(-1)])).toEqual([
-    ['2027-01-01', '2027-01-31'],
-    ['2027-02-01', '2027-02-28'],
-    ['2027-03-01', '2027-03-31'],
+  expect(listPatternCycleRanges(buildPeriods([30, 31, 28, 31], '2027-04-01'))).toEqual([
+    { startDate: '2027-01-01', endDate: '2027-01-31' },
+    { startDate: '2027-02-01', endDate: '2027-02-28' },
+    { startDate: '2027-03-01', endDate: '2027-03-31' },
   ]);
 });

@@ -1,4 +1,4 @@
-import { addDays, listDates, type CalendarDate } from '@/lib/dates/calendarDate';
+import { addDays, type DateRange } from '@/lib/dates/calendarDate';
 import type { EntryFields } from '@/lib/records/types';
 import { getMoodValence, isWellnessCode } from '@/lib/symptoms/catalog';
 import { listEntrySymptoms } from '@/lib/symptoms/entrySymptoms';
@@ -22,13 +22,11 @@ export interface SymptomPattern {
   comparedCycleCount: number;
 }
 
-/** Returns the dates of each of the last three completed cycles. */
-export function listPatternCycleDates(periods: Period[]): CalendarDate[][] {
+/** Returns the date ranges of the last three completed cycles. */
+export function listPatternCycleRanges(periods: Period[]): DateRange[] {
   return listRecentCycles(periods)
     .slice(-PATTERN_CYCLE_COUNT)
-    .map(({ startDate, length }) =>
-      listDates({ startDate, endDate: addDays(startDate, length - 1) }),
-    );
+    .map(({ startDate, length }) => ({ startDate, endDate: addDays(startDate, length - 1) }));
 }
 
 /** Symptoms and negative moods are what self-care can be planned for. */

@@ -7,10 +7,6 @@ const APPEARANCES_BY_CODE = new Map<string, SymptomAppearance>([
   ...MOODS_BY_CODE,
 ]);
 
-export function isKnownCode(code: string): boolean {
-  return APPEARANCES_BY_CODE.has(code);
-}
-
 /** Accepts mood and symptom codes. An unknown code such as `ear_ache` is labelled "Ear ache". */
 export function getSymptomAppearance(code: string): SymptomAppearance {
   const appearance = APPEARANCES_BY_CODE.get(code);
@@ -21,6 +17,10 @@ export function getSymptomAppearance(code: string): SymptomAppearance {
 
 export function getSymptomLabel(code: string): string {
   return getSymptomAppearance(code).label;
+}
+
+export function getSymptomNoun(code: string): string {
+  return MOODS_BY_CODE.get(code)?.noun ?? getSymptomLabel(code);
 }
 
 /** An unknown code is neutral. */

@@ -122,8 +122,10 @@ const SEX_SECTION: LogSection = {
   ],
 };
 
-const CONDITION_SECTIONS = CONDITIONS.map(({ symptomCodes, ...condition }): LogSection => ({
-  ...condition,
+const CONDITION_SECTIONS = CONDITIONS.map(({ id, label, icon, symptomCodes }): LogSection => ({
+  id,
+  label,
+  icon,
   color: categoryColors.conditions,
   hasIntensity: true,
   items: symptomCodes.map((code) => createSymptomItem(code, toggleConditionSymptom)),

@@ -6,3 +6,16 @@ export const createStableSelector = createSelectorCreator({
   memoize: lruMemoize,
   memoizeOptions: { resultEqualityCheck: shallowEqual },
 });
+
+function areItemsShallowEqual(items: unknown[], otherItems: unknown[]): boolean {
+  return (
+    items.length === otherItems.length &&
+    items.every((item, index) => shallowEqual(item, otherItems[index]))
+  );
+}
+
+/** Like `createStableSelector`, for a list whose items are rebuilt on each computation. */
+export const createStableListSelector = createSelectorCreator({
+  memoize: lruMemoize,
+  memoizeOptions: { resultEqualityCheck: areItemsShallowEqual },
+});

@@ -1,5 +1,4 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 
 import {
   CALENDAR_HINT_DAYS,
@@ -9,33 +8,29 @@ import {
 } from '@/lib/cycle/patternHints';
 import {
   findSymptomPatterns,
-  listPatternCycleDates,
+  listPatternCycleRanges,
   MIN_MATCHING_CYCLE_COUNT,
   type CycleEntries,
 } from '@/lib/cycle/patterns';
-import { getMonth } from '@/lib/dates/calendarDate';
+import { getMonth, listDates } from '@/lib/dates/calendarDate';
 import { selectToday } from '@/store/clock/selectors';
 import { selectEntriesByMonth } from '@/store/records/selectors';
 import type { RootState } from '@/store/types';
 
-import { createStableSelector } from './createStableSelector';
+import { createStableListSelector } from './createStableSelector';
 import { selectPeriodPrediction, selectPeriods } from './selectors';
 
-const selectPatternCycleDates = createSelector([selectPeriods], listPatternCycleDates);
+const selectPatternCycleRanges = createStableListSelector([selectPeriods], listPatternCycleRanges);
 
-function areCyclesEqual(cycles: CycleEntries[], otherCycles: CycleEntries[]): boolean {
-  return (
-    cycles.length === otherCycles.length &&
-    cycles.every((entries, cycleIndex) => shallowEqual(entries, otherCycles[cycleIndex]))
-  );
-}
+const selectPatternCycleDates = createSelector([selectPatternCycleRanges], (ranges) =>
+  ranges.map(listDates),
+);
 
 // Today's entry is in no completed cycle, so a tap keeps this result and the patterns memoized.
-const selectPatternCycles = createStableSelector(
+const selectPatternCycles = createStableListSelector(
   [selectPatternCycleDates, selectEntriesByMonth],
   (cycleDates, entriesByMonth): CycleEntries[] =>
     cycleDates.map((dates) => dates.map((date) => entriesByMonth[getMonth(date)]?.[date])),
-  { memoizeOptions: { resultEqualityCheck: areCyclesEqual } },
 );
 
 const selectSymptomPatterns = createSelector([selectPatternCycles], findSymptomPatterns);
@@ -45,7 +40,7 @@ export function selectHasEnoughCyclesForPatterns(state: RootState): boolean {
 }
 
 function createHintSelector(daysAhead: number): (state: RootState) => PatternHint[] {
-  return createStableSelector(
+  return createStableListSelector(
     [selectSymptomPatterns, selectPeriodPrediction, selectToday],
     (patterns, prediction, today) =>
       prediction ? listPatternHints(patterns, prediction, today, daysAhead) : [],

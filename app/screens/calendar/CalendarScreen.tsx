@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
@@ -22,6 +22,9 @@ import { MonthPage } from './MonthPage';
 import { MonthPager } from './MonthPager';
 import { WeekAhead } from './WeekAhead';
 
+/** Below this width, a long month name would wrap beside the header's three buttons. */
+const FULL_TITLE_MIN_WIDTH = 370;
+
 function selectSubtitle(state: RootState): string {
   const cycleDay = selectCycleDay(state);
   const cycleLength = selectPeriodPrediction(state)?.cycleLength;
@@ -40,6 +43,11 @@ export function CalendarScreen(): ReactElement {
   // The day stays set while the sheet animates out.
   const [sheet, setSheet] = useState<{ day: CalendarDay; isVisible: boolean } | null>(null);
   const month = addMonths(currentMonth, monthOffset);
+  const { width, fontScale } = useWindowDimensions();
+  const title =
+    width / fontScale >= FULL_TITLE_MIN_WIDTH
+      ? formatDate(`${month}-01`, 'month')
+      : `${formatDate(`${month}-01`, 'monthShort')} ${month.slice(0, 4)}`;
 
   function openDay(day: CalendarDay): void {
     if (day.isFuture) setSheet({ day, isVisible: true });
@@ -48,7 +56,7 @@ export function CalendarScreen(): ReactElement {
 
   return (
     <Screen
-      title={formatDate(`${month}-01`, 'month')}
+      title={title}
       subtitle={subtitle}
       headerAccessory={
         <View style={styles.controls}>
@@ -93,8 +101,8 @@ export function CalendarScreen(): ReactElement {
         </View>
         <CalendarLegend month={month} />
       </SectionCard>
-      <WeekAhead />
       <CycleOutlook />
+      <WeekAhead />
       {sheet && (
         <FutureDaySheet {...sheet} onClose={() => setSheet({ ...sheet, isVisible: false })} />
       )}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { categoryColors, colors, tabColors } from '@/constants/colors';
-import { radius } from '@/constants/spacing';
+import { radius, spacing } from '@/constants/spacing';
 import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
 import type { CalendarDay, CycleMarker } from '@/lib/cycle/calendarDays';
 import { getDayOfMonth } from '@/lib/dates/calendarDate';
@@ -63,7 +63,7 @@ const CIRCLE_SIZE = 34;
 const RING_OFFSET = 3;
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', paddingTop: RING_OFFSET },
+  cell: { alignItems: 'center', paddingTop: RING_OFFSET, paddingBottom: spacing.xs },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,
@@ -81,8 +81,8 @@ const styles = StyleSheet.create({
     borderColor: tabColors.today,
   },
   markers: {
-    height: 14,
-    marginTop: RING_OFFSET,
+    height: 12,
+    marginTop: RING_OFFSET - 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,

@@ -26,12 +26,12 @@ export function EntryMarker(): ReactElement {
   return <View style={styles.entry} />;
 }
 
-/** Each cycle marker has its own outline as well as its own color. */
+/** Each cycle marker differs in its fill or outline, not only in hue. */
 export const cycleMarkerStyles = StyleSheet.create({
   period: { backgroundColor: categoryColors.flow },
   spotting: { borderWidth: 1, borderColor: categoryColors.flow },
   predicted: { borderWidth: 1, borderStyle: 'dashed', borderColor: categoryColors.flow },
-  fertile: { borderRadius: radius.input / 2, backgroundColor: `${categoryColors.body}33` },
+  fertile: { backgroundColor: `${categoryColors.body}33` },
 });
 
 const styles = StyleSheet.create({

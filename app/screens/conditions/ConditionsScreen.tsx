@@ -9,20 +9,8 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { categoryColors, colors } from '@/constants/colors';
 import { CONDITIONS } from '@/constants/conditions';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { getSymptomLabel } from '@/lib/symptoms/catalog';
 import { selectEnabledConditions } from '@/store/logging/selectors';
 import { setConditionEnabled } from '@/store/logging/thunks';
-
-const PREVIEW_SYMPTOM_COUNT = 3;
-
-/** "Hot flashes, night sweats, brain fog and 7 more". */
-function summarizeSymptoms(codes: readonly string[]): string {
-  const labels = codes
-    .slice(0, PREVIEW_SYMPTOM_COUNT)
-    .map(getSymptomLabel)
-    .map((label, index) => (index === 0 ? label : label.toLowerCase()));
-  return `${labels.join(', ')} and ${codes.length - labels.length} more`;
-}
 
 export function ConditionsScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -30,15 +18,13 @@ export function ConditionsScreen(): ReactElement {
   return (
     <Screen title="Conditions">
       <SectionCard color={categoryColors.conditions}>
-        <AppText color={colors.secondaryText}>
-          Each set that you turn on gets its own row on Today.
-        </AppText>
+        <AppText color={colors.secondaryText}>Each set you turn on gets a row on Today.</AppText>
         <RowGroup>
-          {CONDITIONS.map(({ id, label, icon, symptomCodes }) => (
+          {CONDITIONS.map(({ id, label, summary, icon }) => (
             <SwitchRow
               key={id}
               title={label}
-              subtitle={summarizeSymptoms(symptomCodes)}
+              subtitle={summary}
               icon={icon}
               iconColor={categoryColors.conditions}
               isOn={enabledConditions.includes(id)}

@@ -50,7 +50,10 @@ export function EntryForm({ date, title, initialSectionId }: EntryFormProps): Re
     defaultValues: originalEntry,
     validators: { onChange: ({ value }) => getFieldErrors(entrySchema, value) },
     canSubmitWhenInvalid: true,
-    onSubmitInvalid: () => noteInputRef.current?.focus(),
+    onSubmitInvalid() {
+      noteInputRef.current?.focus();
+      scrollRef.current?.scrollToEnd();
+    },
     onSubmit({ value }) {
       dispatch(saveEntry(date, getEntryChanges(originalEntry, value)));
       playSuccessHaptic();

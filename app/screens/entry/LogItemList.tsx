@@ -9,7 +9,7 @@ import { LogItemToggle } from './LogItemToggle';
 const MAX_COLUMN_COUNT = 5;
 const MIN_COLUMN_COUNT = 2;
 /** Fits a nine-letter word at the default text size. */
-const MIN_COLUMN_WIDTH = 56;
+const MIN_COLUMN_WIDTH = 60;
 /** Flow and sex have few items, which stay in view together. */
 const MAX_WRAPPED_ITEM_COUNT = 6;
 const LIST_INSET = spacing.sm;
@@ -18,6 +18,10 @@ const PARTIAL_COLUMN_FRACTION = 0.35;
 
 /** A long `row` scrolls sideways. A `grid` always wraps. */
 export type LogItemLayout = 'row' | 'grid';
+
+export function isScrollingRow(section: LogSection, layout: LogItemLayout): boolean {
+  return layout === 'row' && section.items.length > MAX_WRAPPED_ITEM_COUNT;
+}
 
 interface LogItemListProps {
   section: LogSection;
@@ -33,16 +37,15 @@ export function LogItemList({
   onItemPress,
 }: LogItemListProps): ReactElement {
   const { width: windowWidth, fontScale } = useWindowDimensions();
+  const isScrollable = isScrollingRow(section, layout);
+  const partialColumn = isScrollable ? PARTIAL_COLUMN_FRACTION : 0;
   const listWidth = windowWidth - SECTION_STRIPE_WIDTH - 2 * LIST_INSET;
-  const fittingColumnCount = Math.floor(listWidth / (MIN_COLUMN_WIDTH * fontScale));
+  const fittingColumnCount = Math.floor(listWidth / (MIN_COLUMN_WIDTH * fontScale) - partialColumn);
   const columnCount = Math.max(
     MIN_COLUMN_COUNT,
     Math.min(fittingColumnCount, section.maxColumnCount ?? MAX_COLUMN_COUNT),
   );
-  const isScrollable = layout === 'row' && section.items.length > MAX_WRAPPED_ITEM_COUNT;
-  const itemWidth = Math.floor(
-    listWidth / (columnCount + (isScrollable ? PARTIAL_COLUMN_FRACTION : 0)),
-  );
+  const itemWidth = Math.floor(listWidth / (columnCount + partialColumn));
 
   const toggles = section.items.map((item) => (
     <LogItemToggle

@@ -7,6 +7,10 @@ import type { LogItem, LogSection } from '@/lib/symptoms/logSections';
 
 import { IntensityDots } from './IntensityDots';
 
+/** Separates neighboring labels, in columns that have the width to spare. */
+const LABEL_PADDING = 3;
+const MIN_PADDED_WIDTH = 66;
+
 interface LogItemToggleProps {
   section: LogSection;
   item: LogItem;
@@ -32,7 +36,7 @@ export function LogItemToggle({
       color={section.color}
       isSelected={isLogged}
       onPress={() => onPress(item)}
-      style={{ width }}
+      style={{ width, paddingHorizontal: width >= MIN_PADDED_WIDTH ? LABEL_PADDING : 0 }}
     >
       {section.hasIntensity && <IntensityDots intensity={intensity} color={section.color} />}
     </IconToggle>

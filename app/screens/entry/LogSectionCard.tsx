@@ -6,7 +6,7 @@ import { setSymptomIntensity, type EntryEdit } from '@/lib/symptoms/entryEdits';
 import type { LogItem, LogSection, LogSelection } from '@/lib/symptoms/logSections';
 
 import { IntensityPicker } from './IntensityPicker';
-import { LogItemList, type LogItemLayout } from './LogItemList';
+import { isScrollingRow, LogItemList, type LogItemLayout } from './LogItemList';
 import { AuraNote, SemaglutideNote } from './SafetyNotes';
 
 interface LogSectionCardProps extends Pick<ViewProps, 'onLayout'> {
@@ -33,7 +33,7 @@ export function LogSectionCard({
   );
   const isPickerOpen = section.hasIntensity && ratedItemId !== undefined;
   const ratedItem = loggedItems.find((item) => item.id === ratedItemId) ?? loggedItems[0];
-  const showsCount = layout === 'row' && loggedItems.length > 0;
+  const showsCount = isScrollingRow(section, layout) && loggedItems.length > 0;
 
   function toggleItem(item: LogItem): void {
     onEdit(item.toggle);
