@@ -18,8 +18,8 @@ export const RANGE_PRESETS: RangeSelection[] = [
 export const DEFAULT_RANGE_SELECTION: RangeSelection = { kind: 'recent', dayCount: 30 };
 
 export function getSelectionLabel(selection: RangeSelection): string {
-  if (selection.kind === 'recent') return formatCount(selection.dayCount, 'day');
-  return selection.kind === 'all' ? 'All time' : 'Custom';
+  if (selection.kind !== 'recent') return selection.kind === 'all' ? 'All time' : 'Custom';
+  return selection.dayCount === 365 ? '1 year' : formatCount(selection.dayCount, 'day');
 }
 
 /** `firstDate` is the date of the oldest record, or null when there is none. */
@@ -61,10 +61,29 @@ export function getPreviousRange(range: DateRange): DateRange {
   };
 }
 
-/** Omits the year when the whole range is in the year of `today`. */
-export function formatRange(range: DateRange, today: CalendarDate, formatters: Formatters): string {
-  const isCurrentYear = range.startDate.slice(0, 4) === today.slice(0, 4);
-  return formatters.formatDateRange(range, isCurrentYear ? 'short' : 'shortWithYear');
+function isSameYear(firstDate: CalendarDate, secondDate: CalendarDate): boolean {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+}
+
+/** Omits the year when `date` is in the year of `contextDate`. */
+export function formatShortDate(
+  date: CalendarDate,
+  contextDate: CalendarDate,
+  { formatDate }: Formatters,
+): string {
+  return formatDate(date, isSameYear(date, contextDate) ? 'short' : 'shortWithYear');
+}
+
+/** Dec 3 to Dec 29, 2026 */
+export function formatRange(
+  { startDate, endDate }: DateRange,
+  today: CalendarDate,
+  formatters: Formatters,
+): string {
+  const end = formatShortDate(endDate, today, formatters);
+  return startDate === endDate
+    ? end
+    : `${formatShortDate(startDate, endDate, formatters)} to ${end}`;
 }
 
 /** 28 of 30 days logged */

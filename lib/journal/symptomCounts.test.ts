@@ -25,3 +25,12 @@ test('the most frequent symptom comes first', () => {
 
   expect(countSymptoms(entries).map(({ code }) => code)).toEqual(['headache', 'acne']);
 });
+
+test('of two equally frequent symptoms, the more severe comes first', () => {
+  const entry = buildEntry('2027-02-01', {
+    body: ['acne'],
+    conditionSymptoms: [{ code: 'migraine', intensity: 2 }],
+  });
+
+  expect(countSymptoms([entry]).map(({ code }) => code)).toEqual(['migraine', 'acne']);
+});

@@ -9,7 +9,17 @@ export interface SymptomCount {
   dayCountByIntensity: Record<Intensity, number>;
 }
 
-/** Returns the symptoms of `entries`, most frequent first, without the wellness items. */
+function sumIntensities({ dayCountByIntensity: counts }: SymptomCount): number {
+  return counts[1] + 2 * counts[2] + 3 * counts[3];
+}
+
+function compareCounts(a: SymptomCount, b: SymptomCount): number {
+  return (
+    b.dayCount - a.dayCount || sumIntensities(b) - sumIntensities(a) || (a.code < b.code ? -1 : 1)
+  );
+}
+
+/** Returns the symptoms, most frequent and then most severe first, without the wellness items. */
 export function countSymptoms(entries: EntryFields[]): SymptomCount[] {
   const countsByCode = new Map<string, SymptomCount>();
   for (const entry of entries) {
@@ -23,7 +33,5 @@ export function countSymptoms(entries: EntryFields[]): SymptomCount[] {
       if (intensity !== null) count.dayCountByIntensity[intensity] += 1;
     }
   }
-  return [...countsByCode.values()]
-    .filter(({ code }) => !isWellnessCode(code))
-    .sort((a, b) => b.dayCount - a.dayCount || (a.code < b.code ? -1 : 1));
+  return [...countsByCode.values()].filter(({ code }) => !isWellnessCode(code)).sort(compareCounts);
 }

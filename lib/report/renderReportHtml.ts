@@ -14,15 +14,15 @@ function renderSection({ title, facts, footnote }: ReportSection): string {
   const rows = facts.map(
     ({ label, value }) => `<tr><th>${escapeHtml(label)}</th><td>${escapeHtml(value)}</td></tr>`,
   );
-  return `<section class="summary">
-<h2>${escapeHtml(title)}</h2><table>${rows.join('')}</table>${renderFootnote(footnote)}
+  return `<section class="summary facts">
+<h2>${escapeHtml(title)}</h2><div><table>${rows.join('')}</table>${renderFootnote(footnote)}</div>
 </section>`;
 }
 
 function renderTimeline(timeline: Timeline): string {
   const legend = [
     timeline.moodSeries === null ? '' : 'Mood: up is good, down is bad.',
-    'Taller bars mean heavier flow or a more severe symptom; the shortest is mild or not rated.',
+    'Taller is heavier or more severe; unrated is drawn as mild.',
     timeline.rows.some((row) => row.kind === 'pill') ? 'Pill: half is late, full is missed.' : '',
   ];
   return `<section class="summary">
@@ -46,7 +46,7 @@ function renderDailyLog(days: ReportDay[]): string {
   return `<section class="log">
 <h2>Daily log</h2>
 <table>
-<colgroup><col width="14%"><col width="13%"><col width="17%"><col></colgroup>
+<colgroup><col width="14%"><col width="13%"><col width="20%"><col></colgroup>
 <thead><tr><th>Date</th><th>Flow</th><th>Pill</th><th>Logged</th></tr></thead>
 <tbody>${days.map(renderDay).join('\n')}</tbody>
 </table>

@@ -24,7 +24,8 @@ Cycle and bleeding
   Cycle lengths: No completed cycle
   Bleeding: 1 of 1 logged day (1 heavy)
 
-Pill: Sprintec (combination, 21/7)
+Pill
+  Type: Sprintec (combination, 21/7)
   On time: 9 of 9 active pills
   Late: 0 of 9 active pills
   Missed: 0 of 9 active pills

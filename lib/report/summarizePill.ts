@@ -43,8 +43,9 @@ function summarizeGroup(
   const range = { startDate: firstDose.date, endDate: (doses.at(-1) ?? firstDose).date };
   const missThresholdMs = getMissThresholdMs(firstDose.pack.pillType, pillData.guidanceTable);
   return {
-    title: `Pill: ${formatPillType(firstDose)}`,
+    title: 'Pill',
     facts: [
+      { label: 'Type', value: formatPillType(firstDose) },
       { label: 'On time', value: formatShare('taken') },
       { label: 'Late', value: formatShare('late') },
       { label: 'Missed', value: formatShare('missed') + missedDetail },

@@ -10,8 +10,8 @@ import { Caption } from './Caption';
 interface BarRowProps {
   title: string;
   value?: string;
-  caption: string;
-  /** One or more `LengthBar`s. */
+  caption?: string;
+  /** The bars. */
   children: ReactNode;
 }
 
@@ -23,7 +23,7 @@ export function BarRow({ title, value, caption, children }: BarRowProps): ReactE
         {value !== undefined && <AppText variant="bodyStrong">{value}</AppText>}
       </View>
       {children}
-      <Caption>{caption}</Caption>
+      {caption !== undefined && <Caption>{caption}</Caption>}
     </View>
   );
 }

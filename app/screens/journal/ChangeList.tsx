@@ -15,7 +15,7 @@ import {
 import { formatRange, getDayCount, getPreviousRange } from '@/lib/journal/rangeSelection';
 
 import { BarRow } from './BarRow';
-import { LengthBar } from './LengthBar';
+import { ShareBar } from './ShareBar';
 import { TooLittleData } from './TooLittleData';
 
 interface ChangeListProps {
@@ -31,13 +31,14 @@ export function ChangeList({ comparison, range, today }: ChangeListProps): React
   return (
     <>
       <AppText color={colors.secondaryText}>
-        You logged {formatNumber(loggedDayCount)} of these {formatCount(getDayCount(range), 'day')},
-        and {formatNumber(previousLoggedDayCount)} in the same span before ({previousRangeText}).
+        Compared with the {formatCount(getDayCount(range), 'day')} before, {previousRangeText}. You
+        logged {formatCount(previousLoggedDayCount, 'day')} then and {formatNumber(loggedDayCount)}{' '}
+        now.
       </AppText>
       {changes === null && (
         <TooLittleData
-          title="Not enough to compare yet"
-          message={`Each span needs ${MIN_COMPARED_DAY_COUNT} logged days. Keep logging, or choose other dates.`}
+          title="Too little to compare"
+          message={`It takes ${MIN_COMPARED_DAY_COUNT} logged days both then and now. Keep logging, or choose a shorter date range.`}
         />
       )}
       {changes?.length === 0 && (
@@ -50,18 +51,18 @@ export function ChangeList({ comparison, range, today }: ChangeListProps): React
       )}
       <RowGroup>
         {changes?.map((change) => (
-          <BarRow
-            key={change.label}
-            title={formatChange(change)}
-            caption={
-              `${formatNumber(change.dayCount)} of ${formatNumber(loggedDayCount)} logged days now, ` +
-              `${formatNumber(change.previousDayCount)} of ${formatNumber(previousLoggedDayCount)} before`
-            }
-          >
-            <LengthBar fraction={change.dayCount / loggedDayCount} color={tabColors.journal} />
-            <LengthBar
-              fraction={change.previousDayCount / previousLoggedDayCount}
-              color={colors.inputBorder}
+          <BarRow key={change.label} title={formatChange(change)}>
+            <ShareBar
+              label="Now"
+              dayCount={change.dayCount}
+              loggedDayCount={loggedDayCount}
+              color={tabColors.journal}
+            />
+            <ShareBar
+              label="Before"
+              dayCount={change.previousDayCount}
+              loggedDayCount={previousLoggedDayCount}
+              color={colors.secondaryText}
             />
           </BarRow>
         ))}

@@ -10,7 +10,7 @@ import { getCycleDay, type Period } from '@/lib/cycle/periods';
 import { addDays, type CalendarDate } from '@/lib/dates/calendarDate';
 import { formatCount } from '@/lib/format/text';
 import { isCycleLeftOut } from '@/lib/journal/cycleDayFrequency';
-import { formatRange } from '@/lib/journal/rangeSelection';
+import { formatRange, formatShortDate } from '@/lib/journal/rangeSelection';
 import { summarizeCycleHistory } from '@/lib/journal/summarizeCycleHistory';
 
 import { BarRow } from './BarRow';
@@ -59,7 +59,7 @@ export function CycleHistoryList({ periods, history, today }: CycleHistoryListPr
       <AppText color={colors.secondaryText}>{summarizeCycleHistory(history).detail}</AppText>
       <RowGroup>
         <BarRow
-          title={`Since ${formatRange({ startDate: currentPeriod.startDate, endDate: currentPeriod.startDate }, today, formatters)}`}
+          title={`Since ${formatShortDate(currentPeriod.startDate, today, formatters)}`}
           value={`Day ${cycleDay}`}
           caption={`${formatCount(currentPeriod.bleedingDayCount, 'bleeding day')} · In progress`}
         >

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -20,6 +20,7 @@ import type { Entry } from '@/lib/records/types';
 
 import { Caption } from './Caption';
 import { DAY_RATINGS } from './dayRatings';
+import { NoteExcerpt } from './NoteExcerpt';
 
 const DOSE_COLORS = { taken: colors.secondaryText, late: colors.warning, missed: colors.error };
 const LEADING_PARTS: Partial<Record<JournalCategory, keyof EntryDescription>> = {
@@ -71,33 +72,19 @@ export function EntryRow({ entry, filter, pillData, now, onPress }: EntryRowProp
           <Caption>{formatters.formatDate(date, 'weekdayShort')}</Caption>
         </View>
         <View style={styles.details}>
-          <AppText numberOfLines={3}>{summary}</AppText>
-          {excerpt.length > 0 && (
-            <Caption numberOfLines={2}>
-              {excerpt.map(({ text, isMatch }, index) => (
-                <Fragment key={index}>
-                  {isMatch ? (
-                    <Caption variant="captionStrong" color={colors.textOnFill} style={styles.match}>
-                      {text}
-                    </Caption>
-                  ) : (
-                    text
-                  )}{' '}
-                </Fragment>
-              ))}
-            </Caption>
-          )}
-          {(rating || dose) && (
-            <View style={styles.tags}>
-              {rating && (
-                <View style={styles.tag}>
-                  <Icon name={rating.icon} size={15} color={rating.color} />
-                  <Caption color={rating.color}>{rating.label}</Caption>
-                </View>
-              )}
-              {dose && <Caption color={DOSE_COLORS[dose.status]}>Pill {dose.text}</Caption>}
-            </View>
-          )}
+          <View style={styles.titleLine}>
+            <AppText numberOfLines={3} style={styles.summary}>
+              {summary}
+            </AppText>
+            {rating && (
+              <View style={styles.rating}>
+                <Icon name={rating.icon} size={15} color={rating.color} />
+                <Caption color={rating.color}>{rating.label}</Caption>
+              </View>
+            )}
+          </View>
+          {excerpt.length > 0 && <NoteExcerpt words={excerpt} />}
+          {dose && <Caption color={DOSE_COLORS[dose.status]}>Pill {dose.text}</Caption>}
         </View>
       </SectionCard>
     </Touchable>
@@ -108,7 +95,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   date: { minWidth: 34, alignItems: 'center' },
   details: { flex: 1, gap: 2 },
-  match: { backgroundColor: tabColors.journal },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  tag: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: spacing.sm,
+  },
+  summary: { flexGrow: 1, flexBasis: '55%' },
+  rating: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingTop: 2 },
 });

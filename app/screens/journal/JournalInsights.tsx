@@ -6,7 +6,7 @@ import { tabColors } from '@/constants/colors';
 import { SECTION_GAP, spacing } from '@/constants/spacing';
 import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
 import type { DateRange } from '@/lib/dates/calendarDate';
-import { compareRanges, formatChange, type RangeComparison } from '@/lib/journal/compareRanges';
+import { compareRanges, type RangeComparison } from '@/lib/journal/compareRanges';
 import { getCycleDayFrequency } from '@/lib/journal/cycleDayFrequency';
 import type { JournalData } from '@/lib/journal/JournalData';
 import { listEntries } from '@/lib/journal/listEntries';
@@ -28,8 +28,10 @@ interface JournalInsightsProps {
 }
 
 function getChangeHeadline({ changes }: RangeComparison): string {
-  if (changes === null) return 'Not enough to compare yet';
-  return changes[0] === undefined ? 'About the same' : formatChange(changes[0]);
+  if (changes === null) return 'Too little to compare';
+  const [change] = changes;
+  if (change === undefined) return 'About the same';
+  return `${change.label}: ${change.dayCount > change.previousDayCount ? 'more' : 'fewer'} days`;
 }
 
 /** The two lists open in sheets, which keeps the first entries on the first screen. */

@@ -24,4 +24,4 @@ export function LengthBar({ fraction, color, lead }: LengthBarProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ bar: { height: 8, minWidth: 2, borderRadius: radius.round } });
+const styles = StyleSheet.create({ bar: { height: 8, borderRadius: radius.round } });

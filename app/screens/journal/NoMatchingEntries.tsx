@@ -25,7 +25,9 @@ export function NoMatchingEntries({
         color={tabColors.journal}
         title={isFiltered ? 'No entries match' : 'Nothing logged on these dates'}
         message={
-          isAllTime ? 'Try another word or category.' : 'Your journal has entries on other dates.'
+          isFiltered
+            ? `Try another word or category${isAllTime ? '' : ', or look beyond these dates'}.`
+            : 'Your journal has entries on other dates.'
         }
       >
         {!isAllTime && (

@@ -20,6 +20,7 @@ import {
   toRangeSelection,
 } from '@/lib/journal/rangeSelection';
 import { findFirstRecordDate, listReportRecords } from '@/lib/report/listReportRecords';
+import type { ReportOptions } from '@/lib/report/types';
 import { selectJournalData } from '@/store/journal/selectors';
 import { shareReport, type ReportFormat } from '@/store/journal/thunks';
 
@@ -27,6 +28,11 @@ const FORMAT_OPTIONS = [
   { value: 'pdf', label: 'PDF' },
   { value: 'text', label: 'Text' },
 ] as const;
+
+function describeSexOption({ includesSex, includesNotes }: ReportOptions): string {
+  if (includesSex) return 'Shown in the daily log';
+  return includesNotes ? 'Left out, unless a note mentions it' : 'Left out of the report';
+}
 
 export function ExportReportScreen({ route }: RootScreenProps<'ExportReport'>): ReactElement {
   const dispatch = useAppDispatch();
@@ -102,7 +108,7 @@ export function ExportReportScreen({ route }: RootScreenProps<'ExportReport'>): 
           />
           <SwitchRow
             title={ENTRY_CATEGORIES.sex.label}
-            subtitle={includesSex ? 'Shown in the daily log' : 'Left out, with no sign that it was'}
+            subtitle={describeSexOption(options)}
             icon={ENTRY_CATEGORIES.sex.icon}
             iconColor={categoryColors.sex}
             isOn={includesSex}
