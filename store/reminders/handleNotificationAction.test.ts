@@ -8,6 +8,8 @@ import {
   setClock,
 } from '@/dev/testing/reminderHelpers';
 import { markDoseTaken, unmarkDose } from '@/store/pill/doseThunks';
+import { selectIsLocked } from '@/store/privacy/selectors';
+import { appLockSet } from '@/store/privacy/privacySlice';
 
 import { handleNotificationAction } from './handleNotificationAction';
 
@@ -75,6 +77,17 @@ describe('Taken with the app closed', () => {
     await pressAction('taken');
 
     expect(getDose(device, '2027-03-01').takenAt).toBe(Date.parse('2027-03-01T08:00Z'));
+  });
+
+  test('works while the app lock is on', async () => {
+    device.dispatch(appLockSet(true));
+    await device.flush();
+    device = await device.restart('background');
+
+    await pressAction('taken');
+
+    expect(selectIsLocked(device.getState())).toBe(true);
+    expect(getDose(device, '2027-02-01').takenAt).not.toBeNull();
   });
 
   test('says so when storage cannot be read', async () => {

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
+import { useDoseText } from '@/app/screens/pill/useDoseText';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionCard } from '@/components/SectionCard';
 import { tabColors } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
-import { formatDay } from '@/lib/pill/doseText';
+import { capitalize } from '@/lib/pill/doseText';
 import type { NotificationKind } from '@/lib/reminders/types';
-import { selectNow, selectTimeZone } from '@/store/clock/selectors';
+import { selectNow } from '@/store/clock/selectors';
 import {
   selectNotificationPermission,
   selectPendingNotifications,
@@ -29,9 +29,8 @@ const APPEARANCE_BY_KIND: Record<NotificationKind, { icon: IconName; label: stri
 
 /** Lists what the OS reports as pending, rather than the plan. */
 export function NextRemindersSection(): ReactElement | null {
-  const formatters = useFormatters();
+  const doseText = useDoseText();
   const now = useAppSelector(selectNow);
-  const timeZone = useAppSelector(selectTimeZone);
   const permission = useAppSelector(selectNotificationPermission);
   const upcoming = useAppSelector(selectPendingNotifications)
     .filter(({ fireAt }) => fireAt > now)
@@ -50,7 +49,7 @@ export function NextRemindersSection(): ReactElement | null {
           <ListRow
             key={id}
             icon={APPEARANCE_BY_KIND[kind].icon}
-            title={`${formatters.formatInstantTime(fireAt, timeZone)} ${formatDay(fireAt, now, timeZone, formatters)}`}
+            title={capitalize(doseText.formatDayAndTime(fireAt))}
             subtitle={APPEARANCE_BY_KIND[kind].label}
           />
         ))}

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDoseText } from '@/app/screens/pill/useDoseText';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { colors } from '@/constants/colors';
 import { radius, spacing } from '@/constants/spacing';
-import { useFormatters } from '@/hooks/useFormatters';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { formatDoseName, formatDoseTitle } from '@/lib/pill/doseText';
+import { formatDoseTitle } from '@/lib/pill/doseText';
 import type { ScheduledDose } from '@/lib/pill/types';
 import { listConfirmableDoses } from '@/lib/smartCase/matchOpening';
 import type { CaseEvent } from '@/lib/smartCase/types';
@@ -26,7 +26,7 @@ interface OpeningCardProps {
 export function OpeningCard({ event, onDismiss }: OpeningCardProps): ReactElement {
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
-  const formatters = useFormatters();
+  const doseText = useDoseText();
   const pillData = useAppSelector(selectPillData);
   const now = useAppSelector(selectNow);
   const timeZone = useAppSelector(selectTimeZone);
@@ -50,9 +50,7 @@ export function OpeningCard({ event, onDismiss }: OpeningCardProps): ReactElemen
   return (
     <View style={styles.card}>
       <View accessible>
-        <AppText variant="bodyStrong">
-          Opened {formatters.formatInstant(openedAt, timeZone)}
-        </AppText>
+        <AppText variant="bodyStrong">Opened {doseText.formatDayAndTime(openedAt)}</AppText>
         <AppText variant="caption" color={colors.secondaryText}>
           {doses.length > 0 ? 'Did you take a pill then?' : 'No pill was waiting at that time.'}
         </AppText>
@@ -60,7 +58,7 @@ export function OpeningCard({ event, onDismiss }: OpeningCardProps): ReactElemen
       {doses.map((dose) => (
         <Button
           key={dose.id}
-          label={`I took ${formatDoseName(dose, now, timeZone, formatters)}`}
+          label={`I took ${doseText.formatDoseName(dose)}`}
           isCompact
           onPress={() => confirmDose(dose)}
         />
