@@ -24,6 +24,7 @@ DATE_PATTERN = re.compile(r"\d{4}-\d{2}-\d{2}")
 TIME_ZONES = available_timezones() - {"localtime"}
 # PostgreSQL cannot store NUL in text. Pydantic rejects lone surrogates in any constrained string.
 WITHOUT_NUL = StringConstraints(pattern=r"^[^\x00]*$")
+INSTANT_JSON_SCHEMA = WithJsonSchema({"type": "string", "format": "date-time"})
 
 
 def require_date_string(value: object) -> object:
@@ -68,8 +69,10 @@ def validate_time_zone(name: str) -> str:
 Instant = Annotated[
     datetime,
     PlainSerializer(format_instant, return_type=str, when_used="json"),
-    WithJsonSchema({"type": "string", "format": "date-time"}),
+    INSTANT_JSON_SCHEMA,
 ]
+# A result of format_instant. The width is fixed, so string order is chronological order.
+FormattedInstant = Annotated[str, INSTANT_JSON_SCHEMA]
 InstantInput = Annotated[
     AwareDatetime, BeforeValidator(require_instant_string), AfterValidator(normalize_instant)
 ]

@@ -50,6 +50,12 @@ def test_stored_value_wins_a_tie():
     assert merge_entries(build_entry(note="stored"), build_entry(note="new"))["note"] == "stored"
 
 
+def test_timestamps_are_compared_as_instants_whatever_their_offset():
+    earlier = build_entry(note="new", fieldUpdatedAt={"note": "2027-02-01T12:00:00+05:00"})
+
+    assert merge_entries(build_entry(note="stored"), earlier)["note"] == "stored"
+
+
 def test_edits_to_different_fields_both_survive():
     phone = build_entry(moods=["happy"], note="", fieldUpdatedAt={"moods": LATER})
     tablet = build_entry(moods=[], note="tablet", fieldUpdatedAt={"note": EARLIER})

@@ -1,18 +1,18 @@
 """The per-field last-writer-wins merge of every record type."""
 
-from datetime import datetime
 from typing import Any, TypeVar
 from uuid import UUID
 
+from daypearl.field_types import FormattedInstant, format_instant
 from daypearl.sync.schemas import Record, RecordInput
 
 RecordT = TypeVar("RecordT", bound=Record)
 
 
-def get_field_timestamps(incoming: RecordInput) -> dict[str, datetime]:
+def get_field_timestamps(incoming: RecordInput) -> dict[str, FormattedInstant]:
     if incoming.field_updated_at is None:
-        return dict.fromkeys(incoming.merged_fields, incoming.updated_at)
-    return incoming.field_updated_at
+        return dict.fromkeys(incoming.merged_fields, format_instant(incoming.updated_at))
+    return {name: format_instant(instant) for name, instant in incoming.field_updated_at.items()}
 
 
 def build_initial_values(record_id: UUID, incoming: RecordInput) -> dict[str, Any]:

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import field_validator
 
-from daypearl.field_types import Instant, InstantInput
+from daypearl.field_types import FormattedInstant, Instant, InstantInput
 from daypearl.schemas import ApiModel
 
 
@@ -11,7 +11,8 @@ class Record(ApiModel):
     """A stored record, as responses return it."""
 
     updated_at: Instant
-    field_updated_at: dict[str, Instant]
+    # Stored formatted, because formatting these on each read slows the change feed.
+    field_updated_at: dict[str, FormattedInstant]
 
 
 class RecordInput(ApiModel):
