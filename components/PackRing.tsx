@@ -14,6 +14,8 @@ const TRACK_WIDTH_RATIO = 0.13;
 interface PackRingProps {
   /** One status for each day of the pack. The ring shows the page that holds `currentIndex`. */
   statuses: DoseStatus[];
+  /** The length of the regimen. A pack that was cut short leaves its last slots empty. */
+  slotCount: number;
   /** Null before the pack starts. */
   currentIndex: number | null;
   size: number;
@@ -24,6 +26,7 @@ interface PackRingProps {
 
 export function PackRing({
   statuses,
+  slotCount,
   currentIndex,
   size,
   onMarkerPress,
@@ -49,7 +52,7 @@ export function PackRing({
         </Svg>
         {pageStatuses.map((status, slotIndex) => {
           const dayIndex = firstIndex + slotIndex;
-          const angle = (2 * Math.PI * slotIndex) / pageStatuses.length;
+          const angle = (2 * Math.PI * slotIndex) / Math.min(slotCount, PACK_PAGE_SIZE);
           return (
             <PackRingSlot
               key={dayIndex}

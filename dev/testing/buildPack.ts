@@ -37,6 +37,23 @@ export const PROGESTIN_ONLY_PILL = buildPillType({
   ruleSet: 'progestin_only',
 });
 
+export const SLYND = buildPillType({
+  id: 'us-slynd',
+  name: 'Slynd',
+  kind: 'progestin_only',
+  activeDays: 24,
+  placeboDays: 4,
+  ruleSet: 'drospirenone_only',
+});
+
+export const NATAZIA = buildPillType({
+  id: 'us-natazia',
+  name: 'Natazia',
+  activeDays: 26,
+  placeboDays: 2,
+  ruleSet: 'estradiol_valerate',
+});
+
 export interface PackOptions extends Partial<PackFields> {
   /** The zone of the initial schedule segment. */
   timeZone?: string;

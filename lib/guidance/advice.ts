@@ -29,7 +29,7 @@ export interface MissedPillAdvice {
   missedDoses: ScheduledDose[];
   /** The pill that "Take now" records, or null once the user has resumed. */
   doseToTake: ScheduledDose | null;
-  /** The next active pill after the missed ones, unless a break comes first. */
+  /** The next active pill, on the day that the missed one is made up, unless a break comes first. */
   nextDose: ScheduledDose | null;
   backup: Backup | null;
   /** The first day of the break that the user should skip, or null. */
@@ -49,6 +49,10 @@ function listRecentDoses(pillData: PillData, today: CalendarDate): ScheduledDose
     return previousPack === undefined || getDaysBetween(previousPack.lastDate, pack.startDate) > 1;
   });
   return packs.slice(firstIndex).flatMap((pack) => listPackDoses(pillData, pack));
+}
+
+function wasTakenToday({ takenAt }: ScheduledDose, { now, timeZone }: AdviceContext): boolean {
+  return takenAt !== null && getLocalDate(takenAt, timeZone) === getLocalDate(now, timeZone);
 }
 
 function findDoseToTake({ lastDose }: Episode, context: AdviceContext): ScheduledDose | null {
@@ -88,7 +92,7 @@ function findBreakToSkip(
     dayIndex >= pack.pillType.activeDays - context.table.lastActiveWeekDays;
   // Once the pill is taken and the break has begun, the user has made her choice.
   const isDecided =
-    takenAt !== null && breakDose.date < today && getLocalDate(takenAt, context.timeZone) < today;
+    takenAt !== null && breakDose.date < today && !wasTakenToday(episode.lastDose, context);
   return isInLastActiveWeek && !isDecided ? breakDose : null;
 }
 
@@ -120,7 +124,10 @@ export function getMissedPillAdvice(
     pack: episode.lastDose.pack,
     missedDoses: [...(addsEarlierDoses ? episode.earlierUntakenDoses : []), ...episode.doses],
     doseToTake,
-    nextDose: findNextDose(episode, context),
+    nextDose:
+      doseToTake !== null || wasTakenToday(episode.lastDose, context)
+        ? findNextDose(episode, context)
+        : null,
     backup,
     breakToSkip,
     isLateStart: episode.isLateStart,

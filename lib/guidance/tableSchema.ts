@@ -11,9 +11,7 @@ const text = string().required().max(500);
 const step = object({ title: text, detail: text }).required();
 
 function createTemplateSchema(...placeholders: string[]): typeof text {
-  return text.test('placeholders', `\${path} must contain ${placeholders.join(', ')}`, (value) =>
-    placeholders.every((placeholder) => value.includes(placeholder)),
-  );
+  return placeholders.reduce((schema, name) => schema.matches(new RegExp(`\\{${name}\\}`)), text);
 }
 
 const ruleSetSchema = object({
@@ -42,16 +40,16 @@ export const guidanceTableSchema = object({
     estradiol_valerate: ruleSetSchema,
   }).required(),
   text: object({
-    takeNextPill: createTemplateSchema('{pill}', '{time}'),
-    takeDuePill: createTemplateSchema('{pill}'),
-    useBackup: object({ title: createTemplateSchema('{days}'), detail: text }).required(),
-    useBackupAcrossBreak: createTemplateSchema('{days}'),
+    takeNextPill: createTemplateSchema('pill', 'time'),
+    takeDuePill: createTemplateSchema('pill'),
+    useBackup: object({ title: createTemplateSchema('days'), detail: text }).required(),
+    useBackupAcrossBreak: createTemplateSchema('days'),
     noBackup: step,
     skipBreak: step,
     endBreak: step,
     lateStart: text,
     backupNotStarted: text,
-    backupAcrossBreak: createTemplateSchema('{date}'),
+    backupAcrossBreak: createTemplateSchema('date'),
     backupAfterBreak: text,
     emergencyContraception: step,
   }).required(),

@@ -5,7 +5,7 @@ import type { PackFields } from '@/lib/records/types';
 import { getCurrentDose, listNearbyDoses } from './currentDose';
 import { planProjectedPackWrites } from './projectedPackWrites';
 import { getSavedPacks } from './savedPacks';
-import { findDoseOnDate, listPackDoses } from './scheduledDoses';
+import { findDoseOnDate, hasMarkedDose, listPackDoses } from './scheduledDoses';
 import { listProjectedPacks } from './scheduledPacks';
 import type { PackWrite, PillData, ScheduledDose, ScheduledPack } from './types';
 
@@ -42,10 +42,30 @@ export function planStartWrites(pillData: PillData, id: string, fields: PackFiel
   ];
 }
 
+/**
+ * Returns the write that removes the user's only pack when `fields` corrects it: it has no mark, and
+ * it has yet to start or is the same pill with a start date that has come.
+ */
+export function planCorrectionWrites(
+  pillData: PillData,
+  fields: Pick<PackFields, 'pillType' | 'startDate'>,
+  today: CalendarDate,
+): PackWrite[] {
+  const { timeline, followedPack: pack } = getSavedPacks(pillData);
+  if (pack === null || timeline.length > 1 || hasMarkedDose(pillData, pack)) return [];
+  const correctsStart =
+    pack.pillType.id === fields.pillType.id && fields.startDate <= today && today <= pack.lastDate;
+  return pack.startDate > today || correctsStart
+    ? planEndWrites([pack], addDays(pack.startDate, -1))
+    : [];
+}
+
 /** Keeps the marked and missed days. A projected pack has no mark, so it is not saved. */
 export function planStopWrites(pillData: PillData, now: number, timeZone: string): PackWrite[] {
   const doses = listNearbyDoses(pillData, now, timeZone);
-  const lastSettledDose = doses.findLast((dose) => dose.takenAt !== null || dose.missedAt < now);
+  const lastSettledDose = doses.findLast(
+    (dose) => dose.takenAt !== null || !dose.isTracked || dose.missedAt < now,
+  );
   const endDate =
     lastSettledDose?.date ?? addDays(doses[0]?.date ?? getLocalDate(now, timeZone), -1);
   return planEndWrites(listAllSavedPacks(pillData), endDate);

@@ -19,9 +19,9 @@ export type RegimenErrors = Partial<Record<keyof RegimenInput, string>>;
 function createDayCountSchema(minimum: number, maximum: number): NumberSchema<number> {
   const message = `Enter a number from ${minimum} to ${maximum}.`;
   return number()
+    .transform((_value: number, text: string) => (/^\d+$/.test(text) ? Number(text) : NaN))
     .typeError(message)
     .required(message)
-    .integer(message)
     .min(minimum, message)
     .max(maximum, message);
 }
@@ -65,7 +65,7 @@ function getRuleSet(product: PillProduct | null, kind: PillKind, placeboDays: nu
 /** Returns null while `input` has errors. */
 export function createPillType(product: PillProduct | null, input: RegimenInput): PillType | null {
   const { kind } = input;
-  if (kind === null || !regimenSchema.isValidSync({ ...input })) return null;
+  if (kind === null || !regimenSchema.isValidSync(input)) return null;
   const placeboDays = Number(input.placeboDays);
   return {
     id: product?.id ?? 'custom',

@@ -31,7 +31,7 @@ export function sortReminderTimes(times: ClockTime[]): ClockTime[] {
 }
 
 function listReminderOffsetsMs(times: ClockTime[]): number[] {
-  return times.map((time) => getReminderOffsetMs(times[0] ?? time, time));
+  return sortReminderTimes(times).map((time) => getReminderOffsetMs(times[0] ?? time, time));
 }
 
 /** Returns the dose's 1 to 3 reminder instants by `reminderIndex`. The first is its `dueAt`. */

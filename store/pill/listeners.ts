@@ -3,10 +3,9 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { clockUpdated } from '@/store/clock/clockSlice';
 import { appForegrounded, storeRehydrated } from '@/store/lifecycle/actions';
 import { recordsWritten } from '@/store/records/actions';
-import { selectUser } from '@/store/session/selectors';
+import { selectHasCompletedFirstPull, selectUser } from '@/store/session/selectors';
 import { signedIn } from '@/store/session/sessionSlice';
 import { selectStorageStatus } from '@/store/storageStatus/selectors';
-import { selectHasCompletedFirstPull } from '@/store/session/selectors';
 import { pullCompleted } from '@/store/sync/syncSlice';
 import type { AppStartListening, RootState } from '@/store/types';
 

@@ -1,8 +1,10 @@
+import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { createPack, type PackSettings } from '@/lib/pill/createPack';
 import { getPacksOnHandAfter } from '@/lib/pill/nextPackDefaults';
 import {
   findFirstSkippableDose,
   planConfirmWrites,
+  planCorrectionWrites,
   planSkipBreakWrites,
   planStartWrites,
   planStopWrites,
@@ -26,7 +28,11 @@ export type NewPackSettings = Omit<PackSettings, 'scheduleTimeZone'>;
 export type RefillSettings = Pick<PackFields, 'packsOnHand' | 'refillAlertDaysBefore'>;
 
 /** Applies `writes`, then copies the marks of the days that they replace to the pack that remains. */
-function replacePackDays(pillData: PillData, writes: PackWrite[], startDate: string): AppThunk {
+function replacePackDays(
+  pillData: PillData,
+  writes: PackWrite[],
+  startDate: CalendarDate,
+): AppThunk {
   return (dispatch, getState) => {
     const { timeline, conflictingPacks } = getSavedPacks(pillData);
     const replacedDoses = [...timeline, ...conflictingPacks]
@@ -57,6 +63,8 @@ function startPack(settings: NewPackSettings): AppThunk {
 export function setUpPack(settings: NewPackSettings, travelMode: TravelMode): AppThunk {
   return (dispatch, getState) => {
     dispatch(saveProfile({ travelMode, homeTimeZone: selectHomeTimeZone(getState()) }));
+    const { pillData, today } = dispatch(readPillContext());
+    dispatch(applyPackWrites(planCorrectionWrites(pillData, settings, today)));
     dispatch(startPack(settings));
     dispatch(packSetUp());
   };

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
-import { Footnote } from '@/components/Footnote';
 import { InlineMessage } from '@/components/InlineMessage';
 import { SectionCard } from '@/components/SectionCard';
 import { colors, tabColors } from '@/constants/colors';
@@ -52,6 +51,9 @@ export function AdviceSections({ advice, actions }: AdviceSectionsProps): ReactE
         {text.leafletNote !== null && <InlineMessage tone="info" message={text.leafletNote} />}
         {breakToSkip && <SkipBreakButton pack={breakToSkip.pack} />}
         {actions}
+        <AppText variant="caption" color={colors.secondaryText}>
+          {MEDICAL_DISCLAIMER}
+        </AppText>
       </SectionCard>
       {backup && (
         <SectionCard color={colors.warning} icon="shield-half-full" title="Backup">
@@ -72,7 +74,6 @@ export function AdviceSections({ advice, actions }: AdviceSectionsProps): ReactE
           message={text.emergencyContraception.detail}
         />
       )}
-      <Footnote>{MEDICAL_DISCLAIMER}</Footnote>
     </>
   );
 }

@@ -15,7 +15,7 @@ export const HELP_TOPICS: HelpTopic[] = [
     icon: 'stomach',
     color: categoryColors.body,
     paragraphs: [
-      'If you vomit within 4 hours of taking a pill, your body may not have absorbed it. Take another active pill as soon as you can, then carry on as usual.',
+      'If you vomit within 4 hours of taking a pill, your body may not have absorbed it. Take another active pill as soon as you can, as your leaflet describes, then carry on as usual.',
       'If you keep vomiting or have severe diarrhea, keep taking your pills and use condoms. Keep using them for 7 days after you recover on a combination pill or Slynd, 9 days on Natazia, and 2 days on other progestin-only pills.',
       'If this happens in your last week of active pills, skip the break.',
     ],

@@ -42,14 +42,12 @@ export function DoseDetailScreen({ route }: RootScreenProps<'DoseDetail'>): Reac
   const canEdit = dose.hasTablet && (isReached || dose.takenAt !== null);
   const startEditing = (): void => setIsEditing(true);
   return (
-    <Screen
-      title={TITLE}
-      footer={canEdit && <DoseDetailActions dose={dose} onEditTakenAt={startEditing} />}
-    >
+    <Screen title={TITLE}>
       <MissedPillBanner />
       <SectionCard color={tabColors.pill}>
         <DoseSummary dose={dose} />
         {dose.hasTablet && <DoseTimes dose={dose} onEditTakenAt={startEditing} />}
+        {canEdit && <DoseDetailActions dose={dose} onEditTakenAt={startEditing} />}
       </SectionCard>
       <Footnote>{getFootnote(dose, isReached)}</Footnote>
       {isEditing && <TakenTimesSheet doses={[dose]} onClose={() => setIsEditing(false)} />}

@@ -7,6 +7,7 @@ import { PackRing } from '@/components/PackRing';
 import { tabColors } from '@/constants/colors';
 import { useAppSelector } from '@/hooks/useStore';
 import { getDoseStatus } from '@/lib/pill/doseStatus';
+import { getRegimenLength } from '@/lib/pill/regimen';
 import { listPackDoses } from '@/lib/pill/scheduledDoses';
 import type { ScheduledDose } from '@/lib/pill/types';
 import { selectNow } from '@/store/clock/selectors';
@@ -53,6 +54,7 @@ export function DoseRing({ dose, hasStarted }: DoseRingProps): ReactElement {
   return (
     <PackRing
       statuses={statuses}
+      slotCount={getRegimenLength(pack.pillType)}
       currentIndex={hasStarted ? dose.dayIndex : null}
       size={isCompact ? COMPACT_RING_SIZE : RING_SIZE}
       onMarkerPress={openDose}

@@ -17,9 +17,11 @@ export function TakenTimesSheet({ doses, onClose }: TakenTimesSheetProps): React
   const title = `When did you take ${doses.length > 1 ? 'them' : 'it'}?`;
   return (
     <BottomSheet title={title} isVisible onClose={onClose}>
-      <AppText color={colors.secondaryText}>
-        Your advice depends on this. If you aren’t sure that you took a pill, leave it as missed.
-      </AppText>
+      {doses.some((dose) => dose.takenAt === null) && (
+        <AppText color={colors.secondaryText}>
+          Your advice depends on this. If you aren’t sure that you took a pill, leave it unmarked.
+        </AppText>
+      )}
       <TakenTimesForm doses={doses} onSaved={onClose} />
     </BottomSheet>
   );

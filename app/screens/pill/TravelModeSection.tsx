@@ -35,7 +35,7 @@ export function TravelModeSection({
         />
         <RadioRow
           title="Keep home time"
-          subtitle={`Follows the clock in ${homeName}, so pills stay a day apart.`}
+          subtitle={`${homeName} time, so pills stay a day apart.`}
           isSelected={travelMode === 'home'}
           onPress={() => onChange('home')}
         />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { BannerProps } from '@/components/Banner';
-import { tabColors } from '@/constants/colors';
+import { colors } from '@/constants/colors';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { getUtcOffsetMinutes } from '@/lib/dates/timeZone';
 import { selectShiftSteps } from '@/store/pill/noticeSelectors';
@@ -25,7 +25,7 @@ export function useShiftNotice(): BannerProps | null {
     getUtcOffsetMinutes(lastStep.dueAt, homeTimeZone);
   return {
     icon: 'stairs-up',
-    color: tabColors.calendar,
+    color: colors.warning,
     title: 'Your pill time is moving in steps',
     message: `Take it ${doseText.formatDayAndTime(firstStep.dueAt)}. It reaches ${doseText.formatTime(lastStep.dueAt)} on ${doseText.formatDate(lastStep.dueAt)}.`,
     onPress: () => navigation.navigate('Tabs', { screen: 'Pill' }),

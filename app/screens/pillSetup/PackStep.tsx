@@ -12,6 +12,7 @@ import { addDays } from '@/lib/dates/calendarDate';
 import { createPillType, getRegimenErrors } from '@/lib/pill/pillType';
 import { describeRegimen, KIND_LABELS } from '@/lib/pill/regimen';
 import { selectToday } from '@/store/clock/selectors';
+import { selectCurrentPack } from '@/store/pill/selectors';
 
 import { RegimenFields } from './RegimenFields';
 import type { SetupStepProps } from './setupDraft';
@@ -21,6 +22,7 @@ const MAX_FUTURE_DAYS = 90;
 
 export function PackStep({ draft, onChange, onContinue }: SetupStepProps): ReactElement {
   const today = useAppSelector(selectToday);
+  const currentPack = useAppSelector(selectCurrentPack);
   const scrollRef = useRef<ScreenScrollRef>(null);
   const [isCorrecting, setIsCorrecting] = useState(false);
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -82,6 +84,12 @@ export function PackStep({ draft, onChange, onContinue }: SetupStepProps): React
           showsError={hasSubmitted}
           onChange={onChange}
         />
+        {currentPack !== null && currentPack.startDate <= today && draft.startDate > today && (
+          <InlineMessage
+            tone="info"
+            message={`Your ${currentPack.pillType.name} schedule continues until then. If you aren’t taking it, stop it first in the Pill tab.`}
+          />
+        )}
       </SectionCard>
     </Screen>
   );

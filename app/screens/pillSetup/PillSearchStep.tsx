@@ -68,7 +68,7 @@ export function PillSearchStep({ onSelect, onSkip }: PillSearchStepProps): React
           automaticallyAdjustKeyboardInsets
           contentContainerStyle={styles.list}
           ListHeaderComponent={
-            <View style={styles.header}>
+            <View style={products.length > 0 ? styles.header : styles.emptyHeader}>
               <ListRow
                 icon="pencil-outline"
                 iconColor={tabColors.pill}
@@ -101,4 +101,5 @@ const styles = StyleSheet.create({
   section: { flex: 1, paddingBottom: 0 },
   list: { gap: SECTION_GAP, paddingBottom: spacing.lg },
   header: { gap: spacing.md },
+  emptyHeader: { marginBottom: spacing.lg },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { InlineMessage } from '@/components/InlineMessage';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
@@ -46,6 +47,9 @@ export function RegimenFields({
             returnKeyType="done"
             onChangeText={(name) => onChange({ ...value, name })}
           />
+          <AppText aria-hidden style={styles.label}>
+            Type of pill
+          </AppText>
           <SegmentedControl
             label="Type of pill"
             options={KIND_OPTIONS}
@@ -86,18 +90,24 @@ export function RegimenFields({
         </View>
       </View>
       {hasBreak && (
-        <SegmentedControl
-          label="What you take on break days"
-          options={BREAK_OPTIONS}
-          value={value.breakType}
-          onChange={(breakType) => onChange({ ...value, breakType })}
-        />
+        <>
+          <AppText aria-hidden style={styles.label}>
+            On those days
+          </AppText>{' '}
+          <SegmentedControl
+            label="On those days"
+            options={BREAK_OPTIONS}
+            value={value.breakType}
+            onChange={(breakType) => onChange({ ...value, breakType })}
+          />
+        </>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  label: { marginBottom: -6 },
   dayCounts: { flexDirection: 'row', gap: spacing.md },
   dayCount: { flex: 1 },
 });
