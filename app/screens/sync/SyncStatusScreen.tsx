@@ -12,7 +12,11 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatCount } from '@/lib/format/text';
 import { selectTimeZone } from '@/store/clock/selectors';
-import { selectLastSyncedAt, selectQueuedItems, selectSyncStatus } from '@/store/sync/selectors';
+import {
+  selectLastSyncedAt,
+  selectPendingChangeCount,
+  selectSyncStatus,
+} from '@/store/sync/selectors';
 
 import { RefusedChangesSection } from './RefusedChangesSection';
 import { SYNC_APPEARANCES } from './syncAppearances';
@@ -23,7 +27,7 @@ import { useStorageWriteNotice } from './useStorageWriteNotice';
 export function SyncStatusScreen(): ReactElement {
   const { formatInstant } = useFormatters();
   const status = useAppSelector(selectSyncStatus);
-  const queuedCount = useAppSelector((state) => selectQueuedItems(state).length);
+  const pendingCount = useAppSelector(selectPendingChangeCount);
   const lastSyncedAt = useAppSelector(selectLastSyncedAt);
   const timeZone = useAppSelector(selectTimeZone);
   const storageWriteNotice = useStorageWriteNotice();
@@ -48,7 +52,7 @@ export function SyncStatusScreen(): ReactElement {
           />
           <ListRow
             title="Waiting to sync"
-            value={queuedCount === 0 ? 'Nothing' : formatCount(queuedCount, 'change')}
+            value={pendingCount === 0 ? 'Nothing' : formatCount(pendingCount, 'change')}
           />
         </RowGroup>
       </SectionCard>

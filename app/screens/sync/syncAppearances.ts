@@ -32,12 +32,13 @@ export const SYNC_APPEARANCES: Record<SyncStatus, SyncAppearance> = {
     icon: 'cloud-clock-outline',
     color: colors.warning,
     title: 'Can’t sync right now',
-    message: 'Your account can’t be reached. Keep logging as usual; Daypearl will keep trying.',
+    message:
+      'Your account can’t be reached. You can log as usual while Daypearl keeps trying to connect.',
   },
   refused: {
     icon: 'cloud-alert',
     color: colors.error,
     title: 'Needs attention',
-    message: 'Something you saved is only on this device, so your other devices don’t show it.',
+    message: 'Something you saved is only on this device. It hasn’t reached your account.',
   },
 };
