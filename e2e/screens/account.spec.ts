@@ -55,7 +55,7 @@ test('password reset', async ({ page }) => {
   await page.getByLabel('Code', { exact: true }).fill('1234 5678');
   await page.getByLabel('New password').fill('new-password');
   await pressButton(page, 'Save and sign in');
-  await expect(page.getByText(/wrong or has expired/)).toBeVisible();
+  await captureMessage(page, /wrong or has expired/, 'reset-password-wrong-code');
   await pressButton(page, 'Send a new code');
-  await captureMessage(page, /on its way/, 'reset-password-wrong-code');
+  await captureMessage(page, /on its way/, 'reset-password-resent');
 });

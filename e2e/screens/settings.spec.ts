@@ -6,7 +6,7 @@ import { openTab, openToday, pressButton } from '../support/app';
 import { captureMessage } from '../support/captureMessage';
 import { captureScreen } from '../support/captureScreen';
 import { DEFAULT_NOW, DEFAULT_TIME_ZONE } from '../support/environment';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
 const HISTORY = createHistory({ now: DEFAULT_NOW, timeZone: DEFAULT_TIME_ZONE, dayCount: 30 });
 
@@ -92,4 +92,21 @@ test('Privacy and app lock', async ({ page }) => {
   await page.evaluate(() => daypearl.deviceSecurity.setAuthenticationResult('failed'));
   await page.getByRole('button', { name: 'Unlock' }).last().click();
   await captureMessage(page, /couldn’t confirm/, 'app-lock-failed');
+});
+
+test('the error boundary', async ({ page, consoleProblems }) => {
+  await openToday(page);
+
+  // Settings throws a RangeError when it formats this date.
+  await page.evaluate(() => {
+    const entitlement = { status: 'expired', currentPeriodEnd: 'invalid' };
+    daypearl.runtime.store.dispatch({
+      type: 'entitlement/entitlementReceived',
+      payload: { entitlement, now: daypearl.clock.getNow() },
+    });
+  });
+  await pressButton(page, 'Settings');
+
+  await captureMessage(page, 'Something went wrong', 'error-boundary');
+  expect(consoleProblems.splice(0).join()).toContain('RangeError');
 });

@@ -13,7 +13,7 @@ const STATUS_TEXTS: Record<SubscriptionStatus, { label: string; datePrefix: stri
   active: { label: 'Active', datePrefix: 'Renews on' },
   in_trial: { label: 'Trial', datePrefix: 'Renews on' },
   cancelled: { label: 'Canceled', datePrefix: 'Full access until' },
-  expired: { label: 'Ended', datePrefix: 'Ended on' },
+  expired: { label: 'Inactive', datePrefix: 'Ended on' },
   none: { label: 'Not subscribed', datePrefix: '' },
 };
 

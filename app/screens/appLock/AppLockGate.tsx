@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { PrivacyCover, PrivacyCoverContext } from '@/components/PrivacyCover';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -27,10 +27,16 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactElement
   }, [dispatch, isPromptDue, isActive]);
 
   useEffect(() => {
-    if (!isLocked) return;
-    // Neither the keyboard nor Android's back button may act on the covered screen.
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
+
+  useEffect(() => {
+    if (!isLocked || Platform.OS !== 'android') return;
+    // The back button must not navigate the covered screens.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
     return () => subscription.remove();
   }, [isLocked]);
 

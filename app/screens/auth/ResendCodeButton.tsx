@@ -8,12 +8,18 @@ import { requestPasswordReset } from '@/store/session/thunks';
 
 import { FailureMessage } from './FailureMessage';
 
-export function ResendCodeButton({ email }: { email: string }): ReactElement {
+interface ResendCodeButtonProps {
+  email: string;
+  onSendStart: () => void;
+}
+
+export function ResendCodeButton({ email, onSendStart }: ResendCodeButtonProps): ReactElement {
   const dispatch = useAppDispatch();
   const [isSending, setIsSending] = useState(false);
   const [result, setResult] = useState<PasswordResetRequestResult | null>(null);
 
   async function resendCode(): Promise<void> {
+    onSendStart();
     setIsSending(true);
     setResult(null);
     setResult(await dispatch(requestPasswordReset(email)));

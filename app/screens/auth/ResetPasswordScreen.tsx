@@ -74,7 +74,7 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
         </form.Field>
         <FailureMessage failure={failure} />
         <Button label="Save and sign in" isBusy={isSubmitting} onPress={submitForm} />
-        <ResendCodeButton email={email} />
+        <ResendCodeButton email={email} onSendStart={() => setFailure(null)} />
       </SectionCard>
       <Footnote>
         No email? Check your spam folder. A new password signs you out on your other devices.

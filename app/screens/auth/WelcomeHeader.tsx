@@ -7,12 +7,13 @@ import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
 
 /** Below this window height the full header would push the buttons off the screen. */
-const MIN_FULL_HEADER_WINDOW_HEIGHT = 740;
+const MIN_FULL_HEADER_WINDOW_HEIGHT = 780;
 
-export function WelcomeHeader(): ReactElement {
-  const isCompact = useWindowDimensions().height < MIN_FULL_HEADER_WINDOW_HEIGHT;
+export function WelcomeHeader({ hasNotice }: { hasNotice: boolean }): ReactElement {
+  const isWindowTall = useWindowDimensions().height >= MIN_FULL_HEADER_WINDOW_HEIGHT;
+  const isCompact = !isWindowTall || hasNotice;
   return (
-    <View style={[styles.header, !isCompact && styles.fullHeader]}>
+    <View style={[styles.header, isWindowTall && styles.tallWindowHeader]}>
       <View style={isCompact ? styles.compactBrand : styles.brand}>
         <BrandMark size={isCompact ? 48 : 104} />
         <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3}>
@@ -28,7 +29,7 @@ export function WelcomeHeader(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: spacing.sm },
-  fullHeader: { marginBottom: spacing.lg },
+  tallWindowHeader: { marginTop: 40, marginBottom: spacing.lg },
   brand: { alignItems: 'center', gap: spacing.lg },
   compactBrand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   tagline: { maxWidth: 262 },

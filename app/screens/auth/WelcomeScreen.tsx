@@ -20,7 +20,7 @@ export function WelcomeScreen(): ReactElement {
 
   return (
     <Screen background={<BrandBackground />} contentStyle={styles.content}>
-      <WelcomeHeader />
+      <WelcomeHeader hasNotice={expiredUser !== null} />
       {expiredUser && <ExpiredSessionNotice />}
       <CredentialsForm initialEmail={expiredUser?.email ?? ''} />
       <View style={styles.privacyNote}>
@@ -35,7 +35,6 @@ export function WelcomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: {
-    justifyContent: 'center',
     gap: spacing.lg,
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.lg,

@@ -24,7 +24,7 @@ function describeAccountSwitch(previousEmail: string, pendingChangeCount: number
     pendingChangeCount > 0
       ? `${formatCount(pendingChangeCount, 'change')} that never synced will be lost. To keep everything, cancel and sign in to that account first.`
       : 'Everything has synced, so that account loses nothing.';
-  return `This device holds the records and reminders of ${previousEmail}. Continuing erases them from this device. ${consequence}`;
+  return `This device holds the records and reminders of ${previousEmail}. Continuing erases them from this device.\n\n${consequence}`;
 }
 
 /** Handles the result of any request that signs the user in. */

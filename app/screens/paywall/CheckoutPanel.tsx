@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -38,10 +38,7 @@ export function CheckoutPanel(): ReactElement {
   return (
     <>
       {planState.status === 'loading' && (
-        <View style={styles.loading}>
-          <ActivityIndicator color={colors.primary} aria-hidden />
-          <AppText color={colors.secondaryText}>Getting the price from the store…</AppText>
-        </View>
+        <AppText color={colors.secondaryText}>Getting the price from the store…</AppText>
       )}
       {planState.status === 'failed' && !notice && (
         <InlineMessage message="We couldn’t get the price from the store. Check your connection." />
@@ -59,14 +56,18 @@ export function CheckoutPanel(): ReactElement {
       )}
       {notice && <InlineMessage {...notice} />}
       <View style={styles.buttons}>
-        {planState.status === 'failed' && (
-          <Button label="Try again" onPress={retryStore} style={styles.mainButton} />
-        )}
-        {planState.status === 'loaded' && (
+        {planState.status === 'loaded' ? (
           <Button
             label="Subscribe"
             isBusy={runningAction === 'purchase'}
             onPress={() => runAction('purchase')}
+            style={styles.mainButton}
+          />
+        ) : (
+          <Button
+            label={planState.status === 'loading' ? 'Loading' : 'Try again'}
+            isBusy={planState.status === 'loading'}
+            onPress={retryStore}
             style={styles.mainButton}
           />
         )}
@@ -84,7 +85,6 @@ export function CheckoutPanel(): ReactElement {
 
 const styles = StyleSheet.create({
   unavailable: { paddingBottom: spacing.sm },
-  loading: { minHeight: 43, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   priceLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPackFields, TEST_PACK_ID } from '@/dev/testing/buildPack';
-import { TEST_CREDENTIALS } from '@/dev/testing/createTestDevice';
+import { createTestDevice, TEST_CREDENTIALS } from '@/dev/testing/createTestDevice';
 import { fillCredentials } from '@/dev/testing/fillCredentials';
-import { renderApp } from '@/dev/testing/renderApp';
+import { renderApp, renderDevice } from '@/dev/testing/renderApp';
+import { DAY_MS } from '@/lib/dates/durations';
+import { onboardingSkipped } from '@/store/pill/pillSlice';
 import { selectDosesByPack } from '@/store/records/selectors';
 import { savePack } from '@/store/records/thunks';
 import { setDeviceRemindersEnabled } from '@/store/reminders/thunks';
@@ -87,6 +89,21 @@ test.each(['Restore', 'Try again'])(
     expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
   },
 );
+
+test('a subscriber who returns after two renewals sees Today while the store is still slow', async () => {
+  const device = await createTestDevice();
+  device.dispatch(onboardingSkipped());
+  await device.flush();
+  device.stop();
+  device.services.billing.setAvailability('slow');
+  device.services.clock.advance(61 * DAY_MS);
+
+  const app = await renderDevice(await device.restart());
+
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+  await app.applyChange(() => app.services.billing.setAvailability('available'));
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+});
 
 describe('after a lapse', () => {
   async function renderLapsedSubscription() {

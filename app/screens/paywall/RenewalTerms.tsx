@@ -7,7 +7,7 @@ export function RenewalTerms(): ReactElement {
     <Footnote>
       Payment is charged to your store account. The plan renews each month unless you cancel at
       least 24 hours before the renewal. After you cancel, you keep full access until the end of the
-      month that you paid for.
+      period that you paid for.
     </Footnote>
   );
 }

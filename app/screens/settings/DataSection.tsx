@@ -18,18 +18,21 @@ export function DataSection(): ReactElement {
       <RowGroup>
         <ListRow
           icon="cloud-sync-outline"
+          iconColor={tabColors.journal}
           title="Sync"
           subtitle={syncStatus}
           onPress={() => navigation.navigate('SyncStatus')}
         />
         <ListRow
           icon="stethoscope"
+          iconColor={tabColors.journal}
           title="Report for your clinician"
           subtitle="A PDF or text summary"
           onPress={() => navigation.navigate('ExportReport')}
         />
         <ListRow
           icon="tray-arrow-down"
+          iconColor={tabColors.journal}
           title="Download my data"
           subtitle="Everything, as JSON or CSV"
           onPress={() => navigation.navigate('DownloadData')}
@@ -37,6 +40,7 @@ export function DataSection(): ReactElement {
         <FeatureRow
           routeName="ImportData"
           icon="tray-arrow-up"
+          iconColor={tabColors.journal}
           title="Import data"
           subtitle="From Clue, Flo, drip or Daypearl"
         />

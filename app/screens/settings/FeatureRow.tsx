@@ -6,7 +6,7 @@ import { ListRow, type ListRowProps } from '@/components/ListRow';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectHasAccess } from '@/store/entitlement/selectors';
 
-interface FeatureRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'value' | 'icon'> {
+interface FeatureRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'iconColor'> {
   routeName: 'Conditions' | 'SmartCase' | 'ImportData';
 }
 

@@ -74,4 +74,4 @@ export function HomeTimeZoneScreen({ navigation }: RootScreenProps<'HomeTimeZone
   );
 }
 
-const styles = StyleSheet.create({ section: { flex: 1 } });
+const styles = StyleSheet.create({ section: { flex: 1, paddingBottom: 0 } });

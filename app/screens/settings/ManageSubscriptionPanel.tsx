@@ -40,7 +40,7 @@ export function ManageSubscriptionPanel(): ReactElement {
       <ConfirmDialog
         isVisible={isConfirming}
         title="Cancel your subscription?"
-        message="You finish canceling in the store. You keep full access until the end of the month that you paid for. After that, your reminders continue and you can still download your data."
+        message="You finish canceling in the store. You keep full access until the end of the period that you paid for. After that, your reminders continue and you can still download your data."
         confirmLabel="Continue to cancel"
         cancelLabel="Keep subscription"
         isDestructive

@@ -36,7 +36,7 @@ const PRIVACY_STATEMENTS: Statement[] = [
     icon: 'cloud-outline',
     color: tabColors.calendar,
     title: 'What our server keeps',
-    text: 'Your email, a hash of your password, and your journal, pill records and preferences, so that your devices stay in step. They are encrypted in transit, but not end to end.',
+    text: 'Your email, journal, pill records and preferences, so that your devices stay in sync, and a one-way hash of your password. They are encrypted in transit, but not end to end.',
   },
   {
     icon: 'tray-arrow-down',

@@ -117,11 +117,20 @@ describe('the subscription', () => {
 });
 
 describe('without a subscription', () => {
-  async function renderAccountSettings() {
-    const app = await renderApp({ isSubscribed: false });
+  async function renderAccountSettings(seed) {
+    const app = await renderApp({ isSubscribed: false, seed });
     await app.press('Settings');
     return app;
   }
+
+  test('reminders can be turned off', async () => {
+    const app = await renderAccountSettings(seedRecords);
+    expect(app.services.notifier.getPending()).not.toEqual([]);
+
+    await app.press(/^Remind/, 'switch');
+
+    expect(app.services.notifier.getPending()).toEqual([]);
+  });
 
   test.each(['Conditions', 'Smart case', 'Import data'])('%s leads to the plan', async (title) => {
     const app = await renderAccountSettings();

@@ -34,11 +34,12 @@ export function SettingsScreen(): ReactElement {
             icon="check-decagram-outline"
             title="Subscription"
             subtitle={`${subscription.label} · ${subscription.detail}`}
-            iconColor={hasAccess ? undefined : colors.warning}
+            iconColor={hasAccess ? colors.primary : colors.warning}
             onPress={() => navigation.navigate('Subscription')}
           />
           <ListRow
             icon="shield-lock-outline"
+            iconColor={colors.primary}
             title="Privacy"
             subtitle={isAppLockEnabled ? 'App lock is on' : 'App lock and discreet notifications'}
             onPress={() => navigation.navigate('Privacy')}

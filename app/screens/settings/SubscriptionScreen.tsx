@@ -10,7 +10,11 @@ import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
 import { colors } from '@/constants/colors';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectHasAccess, selectHasEntitlementCheckFailed } from '@/store/entitlement/selectors';
+import {
+  selectEntitlement,
+  selectHasAccess,
+  selectHasEntitlementCheckFailed,
+} from '@/store/entitlement/selectors';
 
 import { ManageSubscriptionPanel } from './ManageSubscriptionPanel';
 import { useEntitlementDescription } from './useEntitlementDescription';
@@ -18,6 +22,7 @@ import { useEntitlementDescription } from './useEntitlementDescription';
 export function SubscriptionScreen(): ReactElement {
   const hasAccess = useAppSelector(selectHasAccess);
   const hasCheckFailed = useAppSelector(selectHasEntitlementCheckFailed);
+  const isCancelled = useAppSelector((state) => selectEntitlement(state)?.status === 'cancelled');
   const { label, detail } = useEntitlementDescription();
 
   return (
@@ -33,6 +38,12 @@ export function SubscriptionScreen(): ReactElement {
           <AppText variant="title">{label}</AppText>
           <AppText color={colors.secondaryText}>{detail}</AppText>
         </View>
+        {hasAccess && isCancelled && (
+          <InlineMessage
+            tone="info"
+            message="To keep your plan, renew it in your store account’s subscriptions."
+          />
+        )}
         {hasCheckFailed && hasAccess && (
           <InlineMessage
             tone="warning"

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { RadioRow } from '@/components/RadioRow';
 import { tabColors } from '@/constants/colors';
-import { SECTION_GAP } from '@/constants/spacing';
+import { SECTION_GAP, spacing } from '@/constants/spacing';
 import { useAppSelector } from '@/hooks/useStore';
 import {
   formatUtcOffset,
@@ -62,4 +62,4 @@ export function TimeZoneList({
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SECTION_GAP } });
+const styles = StyleSheet.create({ content: { gap: SECTION_GAP, paddingBottom: spacing.lg } });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { DeviceRemindersSwitch } from '@/app/screens/reminders/DeviceRemindersSwitch';
 import { useReminderStatusLabel } from '@/app/screens/reminders/useReminderStatusLabel';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
@@ -9,7 +10,8 @@ import { tabColors } from '@/constants/colors';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatTimeZone } from '@/lib/format/text';
 import { selectTimeZone } from '@/store/clock/selectors';
-import { selectHomeTimeZone } from '@/store/pill/selectors';
+import { selectHasAccess } from '@/store/entitlement/selectors';
+import { selectCurrentPack, selectHomeTimeZone } from '@/store/pill/selectors';
 import { selectProfile } from '@/store/records/selectors';
 import { selectPairedCase } from '@/store/smartCase/selectors';
 
@@ -22,18 +24,25 @@ export function TrackingSection(): ReactElement {
   const deviceTimeZone = useAppSelector(selectTimeZone);
   const conditionCount = useAppSelector((state) => selectProfile(state).enabledConditions.length);
   const isCasePaired = useAppSelector((state) => selectPairedCase(state) !== null);
+  // Reminders continue after a lapse, when their switch in the Pill tab is unreachable.
+  const hasRemindersSwitch = useAppSelector(
+    (state) => !selectHasAccess(state) && selectCurrentPack(state) !== null,
+  );
 
   return (
     <SectionCard color={tabColors.pill} title="Reminders and tracking" icon="bell-outline">
       <RowGroup>
+        {hasRemindersSwitch && <DeviceRemindersSwitch />}
         <ListRow
           icon="bell-ring-outline"
+          iconColor={tabColors.pill}
           title="Notifications"
           subtitle={reminderStatus}
           onPress={() => navigation.navigate('ReminderDiagnostics')}
         />
         <ListRow
           icon="earth"
+          iconColor={tabColors.pill}
           title="Home time zone"
           subtitle={
             homeTimeZone === deviceTimeZone
@@ -45,6 +54,7 @@ export function TrackingSection(): ReactElement {
         <FeatureRow
           routeName="Conditions"
           icon="clipboard-pulse-outline"
+          iconColor={tabColors.pill}
           title="Conditions"
           subtitle={
             conditionCount === 0 ? 'Add symptom sets to Today' : `${conditionCount} turned on`
@@ -53,6 +63,7 @@ export function TrackingSection(): ReactElement {
         <FeatureRow
           routeName="SmartCase"
           icon="bluetooth"
+          iconColor={tabColors.pill}
           title="Smart case"
           subtitle={isCasePaired ? 'Paired' : 'Not paired'}
         />
