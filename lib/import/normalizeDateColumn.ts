@@ -20,6 +20,7 @@ const DATE_FORMATS = [
 ];
 
 const ISO_DATE = /^\d{4}-\d{2}-\d{2}/;
+const DATE_PARTS = /^(\w+)[\s/.,-]+(\w+)[\s/.,-]+(\d+)\.?$/;
 const TIME_SUFFIX = /\s+\d{1,2}:\d{2}.*$/;
 
 export interface DateCell {
@@ -28,10 +29,8 @@ export interface DateCell {
 }
 
 function parseDate(text: string, format: string): CalendarDate | null {
-  const parts = text
-    .replace(TIME_SUFFIX, '')
-    .split(/[\s/.,-]+/)
-    .filter(Boolean);
+  const parts = text.replace(TIME_SUFFIX, '').match(DATE_PARTS)?.slice(1);
+  if (parts === undefined) return null;
   // In strict parsing, M and D reject a leading zero and YY requires one.
   const tokens = format.split(' ');
   const strictParts = parts.map((part, index) =>

@@ -4,7 +4,8 @@ import { ImportError } from './ImportError';
 import { normalizeName } from './untrustedValues';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const MAX_ROWS_BEFORE_HEADER = 20;
+/** The header must be within this many characters, so that an unknown file is rejected quickly. */
+const HEADER_SEARCH_LENGTH = 10_000;
 
 export interface CsvRow {
   /** As a spreadsheet numbers it, from 1. */
@@ -28,8 +29,7 @@ function findHeader(
 ): { delimiter: string; headerIndex: number } | null {
   // Papa Parse's own delimiter detection is misled by a title above the header.
   for (const delimiter of DELIMITERS) {
-    const preview = MAX_ROWS_BEFORE_HEADER + 1;
-    const { data } = Papa.parse<string[]>(text, { delimiter, preview, fastMode: false });
+    const { data } = Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), { delimiter });
     const headerIndex = data.findIndex((cells) => isHeader(cells.map(normalizeName)));
     if (headerIndex !== -1) return { delimiter, headerIndex };
   }

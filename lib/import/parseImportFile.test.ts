@@ -46,6 +46,7 @@ it.each([
   ],
   ['empty rows', `\n${CLEAN_CSV.replace('true\n', 'true\n\n,,,\n')}\n\n`],
   ['a title', `My cycle, 2026\n\n${CLEAN_CSV.replaceAll(',', ';')}`],
+  ['a title in brackets', `[Export]\n${CLEAN_CSV}`],
   ['omitted trailing cells', `${CLEAN_CSV.replace(',,false', '')}\n`],
   ['decimal levels', CLEAN_CSV.replace(',3,', ',3.0,')],
   [

@@ -18,6 +18,9 @@ import { normalizeName } from './untrustedValues';
 
 export { ImportError };
 
+/** Unlike a CSV title such as `[Export]`, JSON continues with a bracket or a quote. */
+const JSON_START = /^[{[]\s*([{}[\]"]|$)/;
+
 function createUnknownFormatError(): ImportError {
   return new ImportError(
     'unknown_format',
@@ -81,6 +84,7 @@ export function parseImportFile(fileContent: string, currentDate: string): Parse
   const collector = createImportCollector(currentDate);
   // `trimStart` also removes a byte order mark.
   const trimmedText = fileContent.trimStart();
-  const isJson = trimmedText.startsWith('{') || trimmedText.startsWith('[');
-  return isJson ? readJsonFile(trimmedText, collector) : readCsvFile(fileContent, collector);
+  return JSON_START.test(trimmedText)
+    ? readJsonFile(trimmedText, collector)
+    : readCsvFile(fileContent, collector);
 }

@@ -63,7 +63,7 @@ it('previews the source, dates, counts, assumptions and what is left out', async
     '8 days to add',
     'Oct 17, 2026 to Dec 16, 2026',
     'Period days saved as medium',
-    'Medication · Discharge · Water',
+    'Medication · Discharge type · Water',
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }

@@ -28,7 +28,7 @@ export function ImportSummary({ preview }: { preview: ImportPreview }): ReactEle
           title={dates ? 'Nothing new to add' : 'Nothing to import'}
           message={
             dates
-              ? `Your journal already covers this file, ${dates}.`
+              ? `Your journal already covers this file:\n${dates}`
               : 'This file has no logged days that Daypearl can use.'
           }
         />

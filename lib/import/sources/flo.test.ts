@@ -38,7 +38,7 @@ it('reads cycles, events and notes into entries in date order', () => {
 it('counts predicted, unsupported and deleted records', () => {
   expect(fixtureResult.skipped).toEqual([
     { reason: 'future_date', count: 1, subjects: [] },
-    { reason: 'unsupported', count: 3, subjects: ['Medication', 'Discharge', 'Water'] },
+    { reason: 'unsupported', count: 3, subjects: ['Medication', 'Discharge type', 'Water'] },
     { reason: 'deleted', count: 1, subjects: [] },
   ]);
 });

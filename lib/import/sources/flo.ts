@@ -15,7 +15,7 @@ import { readFloPeriod } from './floPeriods';
 
 const getCategoryLabel = createNameLookup({
   Bbt: 'Temperature',
-  Fluid: 'Discharge',
+  Fluid: 'Discharge type',
   Disturber: 'Stress, travel and alcohol',
 });
 
