@@ -16,7 +16,10 @@ async function toggleItems(page, labels) {
 
 test('quick logging and the Entry Editor', async ({ page }) => {
   await openToday(page, history);
-  await toggleItems(page, ['Light flow', 'Happy', 'Calm', 'Migraine aura', 'Migraine']);
+  await toggleItems(page, ['Light flow', 'Happy', 'Calm', 'Headache']);
+  await captureScreen(page, 'logging-rows');
+
+  await toggleItems(page, ['Migraine aura', 'Migraine']);
   await page.getByRole('radio', { name: 'Moderate' }).click();
   await page.getByRole('textbox', { name: 'Note' }).fill('Started after lunch, eased by evening.');
   await captureScreen(page, 'logging-today');
@@ -31,7 +34,7 @@ test('quick logging and the Entry Editor', async ({ page }) => {
 
   await page.getByRole('textbox', { name: 'Note' }).fill('A long paste. '.repeat(150));
   await pressButton(page, 'Save');
-  await expect(page.getByText('Remove 100 characters')).toBeVisible();
+  await expect(page.getByText('Remove 100 characters')).toBeInViewport();
   await captureScreen(page, 'entry-note-too-long');
 
   await pressButton(page, 'Back');

@@ -42,8 +42,12 @@ export function MonthPager({
     .withTestId('month-pan')
     .activeOffsetX([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
     .failOffsetY([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
-    .onUpdate(({ translationX }) => position.set(pageIndex - translationX / pageWidth))
+    .onUpdate(({ translationX }) => {
+      'worklet';
+      position.set(pageIndex - translationX / pageWidth);
+    })
     .onEnd(({ translationX, velocityX }, isSuccessful) => {
+      'worklet';
       const distance = translationX + velocityX * VELOCITY_PROJECTION_SECONDS;
       const isSwipe = isSuccessful && Math.abs(distance) >= MIN_SWIPE_DISTANCE;
       const nextPageIndex = isSwipe ? pageIndex - Math.sign(distance) : pageIndex;

@@ -1,10 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
 
 import { buildPackFields, TEST_PACK_ID } from '@/dev/testing/buildPack';
+import { createTestDevice } from '@/dev/testing/createTestDevice';
 import { renderApp } from '@/dev/testing/renderApp';
+import { ServicesContext } from '@/hooks/useServices';
 import { EMPTY_ENTRY_FIELDS } from '@/lib/records/entryFields';
 import { selectEntry, selectStoredEntry } from '@/store/records/selectors';
 import { saveEntry, savePack } from '@/store/records/thunks';
+
+import { EntryEditorScreen } from './EntryEditorScreen';
 
 const DATE = '2027-02-09';
 
@@ -143,4 +148,17 @@ test('the day’s pill links to Dose Detail', async () => {
   await app.applyChange(() => app.dispatch(savePack(TEST_PACK_ID, buildPackFields())));
   await app.press('Pill 9: not taken yet');
   expect(screen.getByText('Pill 9 of 28')).toBeOnTheScreen();
+});
+
+test('a future date gets no form', async () => {
+  const { services, store } = await createTestDevice();
+  render(
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <EntryEditorScreen navigation={{}} route={{ params: { date: '2027-02-11' } }} />
+      </Provider>
+    </ServicesContext>,
+  );
+  expect(await screen.findByText('This day is still ahead')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
