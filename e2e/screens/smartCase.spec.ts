@@ -27,7 +27,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('finding a case', async ({ page }) => {
-  await captureState(page, 'Open your case, and it’s logged', 'unpaired');
+  await captureState(page, 'Let your case log it', 'unpaired');
 
   await page.evaluate(() => daypearl.smartCase.setInRange(false));
   await pressButton(page, 'Pair');

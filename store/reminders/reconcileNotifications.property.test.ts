@@ -3,13 +3,14 @@ import * as fc from 'fast-check';
 import { buildPillType, PROGESTIN_ONLY_PILL } from '@/dev/testing/buildPack';
 import { createDeviceWithPack } from '@/dev/testing/reminderHelpers';
 import { DAY_MS, MINUTE_MS } from '@/lib/dates/durations';
+import { getLocalTime } from '@/lib/dates/timeZone';
 import { listNearbyDoses } from '@/lib/pill/currentDose';
 import { isAwaitingMark } from '@/lib/pill/doseStatus';
-import { addToClockTime, sortReminderTimes } from '@/lib/pill/reminderTimes';
+import { sortReminderTimes } from '@/lib/pill/reminderTimes';
 import { findDose } from '@/lib/pill/scheduledDoses';
 import { markDoseTaken, unmarkDose } from '@/store/pill/doseThunks';
 import { readPillContext } from '@/store/pill/readPillContext';
-import { rescheduleDoses } from '@/store/pill/scheduleThunks';
+import { changeReminderTimes } from '@/store/pill/scheduleThunks';
 import { selectCurrentDose } from '@/store/pill/selectors';
 
 import { reconciliationRequested } from './remindersSlice';
@@ -28,7 +29,7 @@ const timeZones = fc.constantFrom(
 const reminderTimes = fc
   .array(fc.nat(95), { minLength: 1, maxLength: 3, size: 'max' })
   .map((quarterHours) =>
-    sortReminderTimes(quarterHours.map((count) => addToClockTime('00:00', count * 15 * MINUTE_MS))),
+    sortReminderTimes(quarterHours.map((count) => getLocalTime(count * 15 * MINUTE_MS, 'UTC'))),
   );
 
 const pillTypes = fc.oneof(
@@ -69,7 +70,7 @@ async function applyStep(device, step) {
   const operations = {
     advanceClock: () => clock.advance(step.minutes * MINUTE_MS),
     changeTimeZone: () => clock.setTimeZone(step.timeZone),
-    editTimes: () => device.dispatch(rescheduleDoses(step.reminderTimes)),
+    editTimes: () => device.dispatch(changeReminderTimes(step.reminderTimes)),
     delayDelivery: () => notifier.setDeliveryDelay(step.minutes * MINUTE_MS),
     setLifecycle: () => lifecycle.setState(step.state),
     mark: () => dose && device.dispatch(markDoseTaken(dose.packId, dose.dayIndex)),

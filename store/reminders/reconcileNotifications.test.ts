@@ -16,7 +16,7 @@ import { deleteAccount, signOut } from '@/store/session/thunks';
 import { syncNow } from '@/store/sync/thunks';
 
 import { reconciliationRequested } from './remindersSlice';
-import { selectReminderStatus } from './selectors';
+import { selectPendingNotifications, selectReminderStatus } from './selectors';
 import { sendTestReminder, setDeviceRemindersEnabled } from './thunks';
 
 const THREE_TIMES = { reminderTimes: ['08:00', '09:00', '10:00'] };
@@ -254,6 +254,12 @@ describe('a refused schedule call', () => {
 
   test('is reported', () => {
     expect(selectReminderStatus(device.getState())).toBe('failed');
+  });
+
+  test('is absent from the notifications shown as pending', () => {
+    expect(selectPendingNotifications(device.getState())).toEqual(
+      device.services.notifier.getPending(),
+    );
   });
 
   test('is retried a minute later', async () => {

@@ -1,9 +1,7 @@
-import { diffNotifications, type NotificationChanges } from '@/lib/reminders/diffNotifications';
+import { diffNotifications } from '@/lib/reminders/diffNotifications';
 import { isSameDose } from '@/lib/reminders/planDoseNotifications';
 import { EMPTY_PLAN, planNotifications } from '@/lib/reminders/planNotifications';
 import type { NotificationPlan } from '@/lib/reminders/types';
-import type { Clock } from '@/services/clock/Clock';
-import type { Notifier } from '@/services/notifier/Notifier';
 import { selectNow, selectTimeZone } from '@/store/clock/selectors';
 import { refreshClock } from '@/store/clock/thunks';
 import { selectPillData } from '@/store/pill/selectors';
@@ -12,9 +10,10 @@ import { selectUser } from '@/store/session/selectors';
 import { selectStorageStatus } from '@/store/storageStatus/selectors';
 import type { AppThunk, RootState } from '@/store/types';
 
+import { applyNotificationChanges } from './applyNotificationChanges';
 import {
   reconciliationFailed,
-  reconciliationSucceeded,
+  reconciliationFinished,
   snoozesChanged,
   systemStatusRead,
 } from './remindersSlice';
@@ -40,27 +39,6 @@ function pruneSnoozes(plan: NotificationPlan): AppThunk {
     );
     if (activeSnoozes.length < snoozes.length) dispatch(snoozesChanged(activeSnoozes));
   };
-}
-
-/** Attempts every change, so that one failure cannot silence the rest, then throws the first error. */
-async function applyChanges(
-  { idsToCancel, toDisplay, toSchedule }: NotificationChanges,
-  notifier: Notifier,
-  clock: Clock,
-): Promise<void> {
-  const errors: unknown[] = [];
-  const recordError = (error: unknown): number => errors.push(error);
-
-  for (const id of idsToCancel) await notifier.cancel(id).catch(recordError);
-  for (const { id, text, kind, title, dose } of toDisplay) {
-    await notifier.display(id, text, { kind, title, dose }).catch(recordError);
-  }
-  for (const { id, fireAt, text, ...details } of toSchedule) {
-    // `fireAt` can pass while the earlier calls run.
-    if (fireAt <= clock.getNow()) continue;
-    await notifier.schedule(id, fireAt, text, details).catch(recordError);
-  }
-  if (errors.length > 0) throw errors[0];
 }
 
 function applyPlan(): AppThunk<Promise<void>> {
@@ -93,17 +71,11 @@ function applyPlan(): AppThunk<Promise<void>> {
       },
       selectNow(state),
     );
-    await applyChanges(changes, notifier, clock);
+    const result = await applyNotificationChanges(changes, notifier, clock);
 
     const pendingNotifications = await notifier.listPending();
     if (selectUser(getState())?.id !== selectUser(state)?.id) return;
-    dispatch(
-      reconciliationSucceeded({
-        alertTimes: changes.alertTimes,
-        pendingNotifications,
-        schedulingKey,
-      }),
-    );
+    dispatch(reconciliationFinished({ ...result, pendingNotifications, schedulingKey }));
   };
 }
 

@@ -44,6 +44,29 @@ test('is not repeated for the same pack when the alert moves later', async () =>
   expect(listPendingTimes(device, 'refill')).toEqual([]);
 });
 
+test('is not repeated by the retries of another notification', async () => {
+  const device = await createDeviceWithPack('2027-02-24T07:00Z', { packsOnHand: 1 });
+  jest.spyOn(device.services.notifier, 'schedule').mockRejectedValue(new Error('Refused'));
+  await device.services.notifier.cancelAll();
+  device.dispatch(changeRefillSettings({ refillAlertDaysBefore: 5 }));
+  await device.flush();
+
+  await setClock(device, '2027-02-24T07:01Z');
+
+  expect(listDeliveredTimes(device, 'refill')).toEqual(['02-24 07:00']);
+});
+
+test('is retried when the OS refused to display it', async () => {
+  const device = await createDeviceWithPack('2027-02-24T07:00Z', { packsOnHand: 1 });
+  jest.spyOn(device.services.notifier, 'display').mockRejectedValueOnce(new Error('Refused'));
+  device.dispatch(changeRefillSettings({ refillAlertDaysBefore: 5 }));
+  await device.flush();
+
+  await setClock(device, '2027-02-24T07:01Z');
+
+  expect(listDeliveredTimes(device, 'refill')).toEqual(['02-24 07:01']);
+});
+
 test('moves to the new final pack after a refill', async () => {
   const device = await createDeviceWithPack('2027-02-24T07:00Z', LAST_PACK);
 

@@ -31,6 +31,7 @@ export interface RemindersState {
 }
 
 interface ReconciliationResult {
+  hasFailed: boolean;
   alertTimes: AlertTimes;
   pendingNotifications: LocalNotification[];
   schedulingKey: string;
@@ -69,14 +70,14 @@ export const remindersSlice = createSlice({
       // Assigning equal values leaves the object's identity unchanged.
       state.transient.systemStatus = Object.assign(state.transient.systemStatus ?? {}, payload);
     },
-    reconciliationSucceeded(state, { payload }: PayloadAction<ReconciliationResult>) {
+    reconciliationFinished(state, { payload }: PayloadAction<ReconciliationResult>) {
       // Keeping the reference when nothing changed avoids a storage write.
       if (JSON.stringify(state.alertTimes) !== JSON.stringify(payload.alertTimes)) {
         state.alertTimes = payload.alertTimes;
       }
       state.transient.pendingNotifications = payload.pendingNotifications;
-      state.transient.schedulingKey = payload.schedulingKey;
-      state.transient.hasReconciliationFailed = false;
+      state.transient.schedulingKey = payload.hasFailed ? null : payload.schedulingKey;
+      state.transient.hasReconciliationFailed = payload.hasFailed;
     },
     reconciliationFailed(state) {
       state.transient.hasReconciliationFailed = true;
@@ -95,7 +96,7 @@ export const {
   permissionRequested,
   snoozesChanged,
   systemStatusRead,
-  reconciliationSucceeded,
+  reconciliationFinished,
   reconciliationFailed,
   notificationPressed,
   notificationPressHandled,

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
@@ -29,6 +30,7 @@ export function DeliveryChecksSection({ checks }: { checks: DeliveryCheck[] }): 
                   color={colors.warning}
                   isCompact
                   onPress={fix}
+                  style={styles.fixButton}
                 />
               )
             }
@@ -38,3 +40,7 @@ export function DeliveryChecksSection({ checks }: { checks: DeliveryCheck[] }): 
     </SectionCard>
   );
 }
+
+const styles = StyleSheet.create({
+  fixButton: { minWidth: 60 },
+});

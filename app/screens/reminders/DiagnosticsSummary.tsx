@@ -15,7 +15,7 @@ function useSummary(failingCheckCount: number): BannerProps {
         icon: 'bell-sleep-outline',
         color: colors.secondaryText,
         title: 'Nothing to remind you about',
-        message: 'Reminders start when you set up a pill pack on the Pill tab.',
+        message: 'Set up a pack on the Pill tab to start reminders.',
       };
     case 'unanswered':
     case 'off':
@@ -30,7 +30,7 @@ function useSummary(failingCheckCount: number): BannerProps {
         icon: 'bell-off-outline',
         color: colors.error,
         title: 'Reminders can’t reach you',
-        message: 'Allow notifications, and Daypearl schedules them all again.',
+        message: 'Allow notifications to get them again.',
       };
     case 'failed':
       return {
@@ -47,7 +47,7 @@ function useSummary(failingCheckCount: number): BannerProps {
             icon: 'bell-alert-outline',
             color: colors.warning,
             title: `${formatCount(failingCheckCount, 'setting')} to fix`,
-            message: 'Your reminders are scheduled, but they could be late or silent.',
+            message: 'Your reminders could be late or silent.',
           }
         : {
             icon: 'bell-check-outline',

@@ -19,7 +19,7 @@ import { NextRemindersSection } from './NextRemindersSection';
 import { useDeliveryChecks } from './useDeliveryChecks';
 
 const TEST_RESULT_TEXTS: Record<TestReminderResult, string> = {
-  scheduled: `A test arrives in ${TEST_REMINDER_DELAY_SECONDS} seconds. Lock your phone and listen for it.`,
+  scheduled: `A test arrives in about ${TEST_REMINDER_DELAY_SECONDS} seconds. Lock your phone and listen for it.`,
   notPermitted: 'Allow notifications first, then send the test.',
   failed: 'Your phone didn’t accept the test. Try again.',
 };

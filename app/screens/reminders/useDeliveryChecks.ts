@@ -50,7 +50,7 @@ export function useDeliveryChecks(): DeliveryCheck[] {
       title: 'Battery optimization',
       isPassing: !isBatteryOptimized,
       description: isBatteryOptimized
-        ? 'Some phones hold back reminders to save power. Find Daypearl in the list and turn it off.'
+        ? 'On. It can hold back reminders, so turn it off for Daypearl.'
         : 'Off for Daypearl',
       fix: () => notifier.openSystemSettings('battery'),
     });

@@ -57,7 +57,7 @@ export function OpeningsSection(): ReactElement | null {
       )}
       {eventCount > 1 && (
         <Button
-          label={`Dismiss all ${eventCount}`}
+          label="Dismiss all"
           variant="text"
           onPress={() => dismissEvents(unconfirmedEvents)}
         />

@@ -20,7 +20,7 @@ export function PairingIntro({ isScanning, onPair }: PairingIntroProps): ReactEl
       <View style={styles.intro}>
         <CaseIllustration width={180} isConnected />
         <AppText role="heading" variant="headingLarge" align="center">
-          Open your case, and it’s logged
+          Let your case log it
         </AppText>
         <AppText color={colors.secondaryText} align="center">
           Hold the case’s button until its light blinks, then tap Pair. Daypearl asks for Bluetooth

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -45,7 +46,9 @@ export function PairingSection(): ReactElement {
           color={tabColors.pill}
           title={`Pairing with ${step.device.name}…`}
           message="If your phone asks, accept the pairing request."
-        />
+        >
+          <ActivityIndicator color={tabColors.pill} aria-label="Pairing" />
+        </EmptyState>
       </SectionCard>
     );
   }
