@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
@@ -6,6 +8,9 @@ import { onboardingSkipped } from '@/store/pill/pillSlice';
 
 import { createFakeDateTimePicker } from '../fakes/createFakeDateTimePicker';
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from './createTestDevice';
+
+/** The tab view and virtualized lists set state from timers of up to 50 ms. */
+const LIBRARY_TIMER_DELAY_MS = 60;
 
 export interface RenderAppOptions extends TestDeviceOptions {
   /** Writes records or adjusts fakes before the first render. */
@@ -30,7 +35,7 @@ export async function renderDevice(device: TestDevice): Promise<RenderedApp> {
     await act(async () => {
       await change?.();
     });
-    await act(device.flush);
+    await act(() => Promise.all([device.flush(), sleep(LIBRARY_TIMER_DELAY_MS)]));
   }
 
   async function press(name: string | RegExp, role = 'button'): Promise<void> {
