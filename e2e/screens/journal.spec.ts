@@ -52,8 +52,11 @@ test('Journal filters', async ({ page }) => {
   await captureScreen(page, 'journal-search');
 });
 
-test('Journal over long ranges', async ({ page }) => {
+test('Journal over other ranges', async ({ page }) => {
   await openJournal(page, createDemoHistory(1100));
+  await chooseRange(page, '7 days');
+  await captureScreen(page, 'journal-one-week');
+
   await chooseRange(page, '180 days');
   await expect(page.getByText('Weekly average')).toBeVisible();
   await captureScreen(page, 'journal-weeks');
@@ -61,6 +64,13 @@ test('Journal over long ranges', async ({ page }) => {
   await chooseRange(page, 'All time');
   await expect(page.getByText('Monthly average')).toBeVisible();
   await captureScreen(page, 'journal-months');
+
+  await pressButton(page, /^Date range/);
+  await pressButton(page, /^To,/);
+  await page.getByLabel('Date (YYYY-MM-DD)').fill('2024-02-29');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Show entries');
+  await captureScreen(page, 'journal-custom-range');
 });
 
 test('Journal with one entry', async ({ page }) => {

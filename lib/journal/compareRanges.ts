@@ -45,7 +45,7 @@ function listChanges(entries: Entry[], previousEntries: Entry[]): DayCountChange
   }
 
   // A count that moved against its share of the logged days only reflects more or less logging.
-  function isRealChange(change: DayCountChange): boolean {
+  function isReportableChange(change: DayCountChange): boolean {
     const difference = change.dayCount - change.previousDayCount;
     return (
       Math.abs(difference) >= MIN_DAY_COUNT_DIFFERENCE &&
@@ -59,7 +59,7 @@ function listChanges(entries: Entry[], previousEntries: Entry[]): DayCountChange
       dayCount: counts.get(label) ?? 0,
       previousDayCount: previousCounts.get(label) ?? 0,
     }))
-    .filter(isRealChange)
+    .filter(isReportableChange)
     .sort((a, b) => Math.abs(getShareDifference(b)) - Math.abs(getShareDifference(a)))
     .slice(0, MAX_CHANGE_COUNT);
 }

@@ -9,7 +9,7 @@ const MARGIN = 40;
 const LETTER: PageLayout = { width: 612, height: 792, margin: MARGIN };
 const A4: PageLayout = { width: 595, height: 842, margin: MARGIN };
 
-/** The regions whose paper size is US Letter in the Unicode CLDR. */
+/** The regions that print on US Letter. */
 const LETTER_REGIONS = new Set('BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' '));
 
 export function getPageLayout(regionCode: string): PageLayout {

@@ -32,8 +32,8 @@ Pill
   Tracked Feb 1, 2027 to Feb 9, 2027. Late is over 2 hours after the due time; missed is not marked as taken within 24 hours.
 
 Top symptoms
-  Cramps: 1 of 1 logged day
   Migraine: 1 of 1 logged day (1 moderate)
+  Cramps: 1 of 1 logged day
 
 Mood
   Days: 1 bad, of 1 day with a mood

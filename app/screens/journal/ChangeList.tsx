@@ -15,8 +15,8 @@ import {
 import { formatRange, getDayCount, getPreviousRange } from '@/lib/journal/rangeSelection';
 
 import { BarRow } from './BarRow';
+import { InsufficientDataNotice } from './InsufficientDataNotice';
 import { ShareBar } from './ShareBar';
-import { TooLittleData } from './TooLittleData';
 
 interface ChangeListProps {
   comparison: RangeComparison;
@@ -36,7 +36,7 @@ export function ChangeList({ comparison, range, today }: ChangeListProps): React
         now.
       </AppText>
       {changes === null && (
-        <TooLittleData
+        <InsufficientDataNotice
           title="Too little to compare"
           message={`It takes ${MIN_COMPARED_DAY_COUNT} logged days both then and now. Keep logging, or choose a shorter date range.`}
         />

@@ -11,7 +11,7 @@ import {
 
 import { Caption } from './Caption';
 import { CycleDayChart } from './CycleDayChart';
-import { TooLittleData } from './TooLittleData';
+import { InsufficientDataNotice } from './InsufficientDataNotice';
 
 export function CycleDaySection({ frequency }: { frequency: CycleDayFrequency }): ReactElement {
   const { cycleCount, loggedCycleCounts, symptoms } = frequency;
@@ -21,16 +21,16 @@ export function CycleDaySection({ frequency }: { frequency: CycleDayFrequency })
       color={tabColors.journal}
       icon="chart-timeline-variant"
       title="Symptoms by cycle day"
-      accessory={hasEnoughCycles ? formatCount(cycleCount, 'cycle') : undefined}
+      accessory={cycleCount > 0 ? formatCount(cycleCount, 'cycle') : undefined}
     >
       {!hasEnoughCycles && (
-        <TooLittleData
+        <InsufficientDataNotice
           title={`Patterns show after ${MIN_FREQUENCY_CYCLE_COUNT} cycles`}
-          message={`You have ${cycleCount || 'none'} so far. Log your flow, and each new period completes a cycle.`}
+          message="Log your flow. Each new period completes a cycle."
         />
       )}
       {hasEnoughCycles && symptoms.length === 0 && (
-        <TooLittleData
+        <InsufficientDataNotice
           title="No symptoms in these cycles"
           message="Log how your body feels to see where in your cycle each symptom falls."
         />

@@ -14,8 +14,8 @@ import { formatRange, formatShortDate } from '@/lib/journal/rangeSelection';
 import { summarizeCycleHistory } from '@/lib/journal/summarizeCycleHistory';
 
 import { BarRow } from './BarRow';
+import { InsufficientDataNotice } from './InsufficientDataNotice';
 import { LengthBar } from './LengthBar';
-import { TooLittleData } from './TooLittleData';
 
 const PAGE_SIZE = 12;
 const USAGE_NOTES: Record<CycleUsage, string> = {
@@ -39,7 +39,7 @@ export function CycleHistoryList({ periods, history, today }: CycleHistoryListPr
   const cycleDay = getCycleDay(periods, today);
   if (currentPeriod === undefined || cycleDay === null) {
     return (
-      <TooLittleData
+      <InsufficientDataNotice
         title="No period logged yet"
         message="Log light, medium or heavy flow on the days you bleed, and your cycles appear here."
       />

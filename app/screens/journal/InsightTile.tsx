@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
@@ -10,6 +10,9 @@ import { radius, spacing } from '@/constants/spacing';
 
 import { Caption } from './Caption';
 
+/** At the default text size, two tiles share a row on a 320 dp screen. */
+const MIN_TILE_WIDTH = 130;
+
 interface InsightTileProps {
   title: string;
   headline: string;
@@ -18,13 +21,14 @@ interface InsightTileProps {
 }
 
 export function InsightTile({ title, headline, children }: InsightTileProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <Touchable
         aria-label={`${title}, ${headline}`}
         onPress={() => setIsSheetOpen(true)}
-        style={styles.tile}
+        style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
       >
         <View style={styles.titleLine}>
           <AppText color={tabColors.journal} style={styles.title}>
@@ -43,7 +47,7 @@ export function InsightTile({ title, headline, children }: InsightTileProps): Re
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
     paddingVertical: spacing.sm,

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SectionCard } from '@/components/SectionCard';
 import { tabColors } from '@/constants/colors';
 import { SECTION_GAP, spacing } from '@/constants/spacing';
-import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
 import type { DateRange } from '@/lib/dates/calendarDate';
 import { compareRanges, type RangeComparison } from '@/lib/journal/compareRanges';
 import { getCycleDayFrequency } from '@/lib/journal/cycleDayFrequency';
@@ -37,16 +36,12 @@ function getChangeHeadline({ changes }: RangeComparison): string {
 /** The two lists open in sheets, which keeps the first entries on the first screen. */
 export function JournalInsights({ data, range, entries }: JournalInsightsProps): ReactElement {
   const { entriesByMonth, periods, cycleHistory, today } = data;
-  const hasLargeText = useWindowDimensions().fontScale > FIXED_LAYOUT_MAX_FONT_SCALE;
   const comparison = compareRanges(entries, listEntries(entriesByMonth, getPreviousRange(range)));
   return (
     <View style={styles.insights}>
       <MoodSection entries={entries} range={range} today={today} />
       <CycleDaySection frequency={getCycleDayFrequency(entriesByMonth, cycleHistory, range)} />
-      <SectionCard
-        color={tabColors.journal}
-        style={[styles.tiles, !hasLargeText && styles.tileRow]}
-      >
+      <SectionCard color={tabColors.journal} style={styles.tiles}>
         <InsightTile title="What changed" headline={getChangeHeadline(comparison)}>
           <ChangeList comparison={comparison} range={range} today={today} />
         </InsightTile>
@@ -60,6 +55,5 @@ export function JournalInsights({ data, range, entries }: JournalInsightsProps):
 
 const styles = StyleSheet.create({
   insights: { gap: SECTION_GAP },
-  tiles: { gap: SECTION_GAP, paddingVertical: spacing.sm },
-  tileRow: { flexDirection: 'row' },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SECTION_GAP, paddingVertical: spacing.sm },
 });

@@ -11,8 +11,8 @@ import { getMoodSeries } from '@/lib/journal/moodSeries';
 import { getDayCount } from '@/lib/journal/rangeSelection';
 import type { Entry } from '@/lib/records/types';
 
+import { InsufficientDataNotice } from './InsufficientDataNotice';
 import { MoodChart } from './MoodChart';
-import { TooLittleData } from './TooLittleData';
 
 const MIN_RATED_DAY_COUNT = 3;
 
@@ -28,7 +28,7 @@ export function MoodSection({ entries, range, today }: MoodSectionProps): ReactE
   const counts = countDayRatings(entries);
   const ratedDayCount = getRatedDayCount(counts);
   const hasEnoughDays = ratedDayCount >= MIN_RATED_DAY_COUNT;
-  const summary = `${formatNumber(counts.good)} good · ${formatNumber(counts.bad)} bad of ${formatNumber(ratedDayCount)}`;
+  const summary = `${formatNumber(counts.good)} good · ${formatNumber(counts.bad)} bad`;
   const dateStyle = range.endDate === today && getDayCount(range) < 365 ? 'short' : 'shortWithYear';
   return (
     <SectionCard
@@ -38,7 +38,7 @@ export function MoodSection({ entries, range, today }: MoodSectionProps): ReactE
       accessory={hasEnoughDays ? summary : undefined}
     >
       {!hasEnoughDays ? (
-        <TooLittleData
+        <InsufficientDataNotice
           title="A few more moods to go"
           message={`Log a mood on ${formatCount(MIN_RATED_DAY_COUNT - ratedDayCount, 'more day')} to see this chart.`}
         />
