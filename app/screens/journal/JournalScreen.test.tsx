@@ -4,7 +4,7 @@ import { buildEntry } from '@/dev/testing/buildEntry';
 import { buildPackFields, TEST_PACK_ID } from '@/dev/testing/buildPack';
 import { renderJournal } from '@/dev/testing/renderJournal';
 import { listDates } from '@/lib/dates/calendarDate';
-import { savePack } from '@/store/records/thunks';
+import { saveEntry, savePack } from '@/store/records/thunks';
 
 const ENTRIES = [
   buildEntry('2026-11-03', { note: 'Old café visit' }),
@@ -162,4 +162,13 @@ test('a tap on Today does not update the Journal until it is focused again', asy
 
   await app.openTab('Journal');
   expect(screen.getByText('4 of 30 days logged')).toBeOnTheScreen();
+});
+
+test('a saved entry does not update the Journal while another screen covers it', async () => {
+  const app = await renderJournal(ENTRIES);
+  await app.press('Export');
+
+  await app.applyChange(() => app.dispatch(saveEntry('2027-02-10', { moods: ['calm'] })));
+
+  expect(screen.getByText('3 of 30 days logged', { includeHiddenElements: true })).toBeTruthy();
 });
