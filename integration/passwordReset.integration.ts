@@ -1,13 +1,22 @@
-import { createTestDevice } from '@/dev/testing/createTestDevice';
+import { createTestDevice, type TestDevice } from '@/dev/testing/createTestDevice';
 import { selectEntry } from '@/store/records/selectors';
 import { saveEntry } from '@/store/records/thunks';
 import { selectHasSessionExpired } from '@/store/session/selectors';
-import { requestPasswordReset, resetPassword, signIn } from '@/store/session/thunks';
+import {
+  requestPasswordReset,
+  resetPassword,
+  signIn,
+  type Credentials,
+} from '@/store/session/thunks';
 import { syncNow } from '@/store/sync/thunks';
 
 import { createCredentials } from './support/createCredentials';
 import { startApiServer, type ApiServer } from './support/startApiServer';
-import { startSmtpListener, type SmtpListener } from './support/startSmtpListener';
+import {
+  startSmtpListener,
+  type ReceivedMail,
+  type SmtpListener,
+} from './support/startSmtpListener';
 
 const NEW_PASSWORD = 'replacement-password';
 
@@ -24,7 +33,15 @@ afterAll(async () => {
   await smtp?.dispose();
 });
 
-async function requestResetMail() {
+interface PendingReset {
+  credentials: Credentials;
+  oldDevice: TestDevice;
+  device: TestDevice;
+  mail: ReceivedMail;
+  reset: ReturnType<typeof resetPassword>;
+}
+
+async function requestResetMail(): Promise<PendingReset> {
   const credentials = createCredentials();
   const oldDevice = await createTestDevice({ transport: api.transport, credentials });
   oldDevice.dispatch(saveEntry('2027-02-10', { note: 'Before the reset' }));

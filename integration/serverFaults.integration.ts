@@ -2,7 +2,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createNodeCipher } from '@/dev/fakes/createNodeCipher';
 import { buildEntryChanges } from '@/dev/testing/buildEntryChanges';
-import { createTestDevice, type TestDeviceOptions } from '@/dev/testing/createTestDevice';
+import {
+  createTestDevice,
+  type TestDevice,
+  type TestDeviceOptions,
+} from '@/dev/testing/createTestDevice';
 import { interceptRequests } from '@/dev/testing/interceptRequests';
 import { selectEntry } from '@/store/records/selectors';
 import { saveEntries } from '@/store/records/thunks';
@@ -29,7 +33,7 @@ afterAll(async () => {
   await api?.dispose().finally(() => postgres.dispose());
 });
 
-function createDevice(options: TestDeviceOptions) {
+function createDevice(options: TestDeviceOptions): Promise<TestDevice> {
   return createTestDevice({
     ...options,
     transport: api.transport,

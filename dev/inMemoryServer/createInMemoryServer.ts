@@ -31,7 +31,7 @@ function findAccountByToken({ accounts }: ServerContext, token: string): Account
 }
 
 function createJsonResponse(status: number, body: unknown): Response {
-  const headers = { 'Content-Type': 'application/json' };
+  const headers = { 'Content-Type': 'application/json', 'Cache-Control': 'no-store' };
   return new Response(body === undefined ? null : JSON.stringify(body), { status, headers });
 }
 

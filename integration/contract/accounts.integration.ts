@@ -1,12 +1,12 @@
 import guidanceTable from '@/lib/guidance/generated/guidanceTable.json';
-import { createApiClient } from '@/services/api/createApiClient';
+import { createApiClient, type ApiClient } from '@/services/api/createApiClient';
 
 import { createCredentials } from '../support/createCredentials';
 import { describeEachServer } from '../support/describeEachServer';
 import { registerClient } from '../support/registerClient';
 
 describeEachServer((getTransport) => {
-  const createPublicClient = () => createApiClient(getTransport());
+  const createPublicClient = (): ApiClient => createApiClient(getTransport());
 
   test('registration returns a token and the user', async () => {
     const body = createCredentials();

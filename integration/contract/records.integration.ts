@@ -3,11 +3,15 @@ import { buildPack, TEST_PACK_ID } from '@/dev/testing/buildPack';
 import { EMPTY_ENTRY_FIELDS } from '@/lib/records/entryFields';
 import { getDoseId } from '@/lib/records/ids';
 import { PACK_FIELD_GROUPS } from '@/lib/records/tables';
-import type { Entry } from '@/lib/records/types';
+import type { DoseSource, Entry } from '@/lib/records/types';
 import type { ApiClient } from '@/services/api/createApiClient';
+import type { components } from '@/services/api/generated/schema';
+import type { ClientResult } from '@/services/api/sendRequest';
 
 import { describeEachServer, PAGE_SIZE } from '../support/describeEachServer';
 import { registerClient } from '../support/registerClient';
+
+type Schemas = components['schemas'];
 
 const DATE = '2027-02-10';
 const EARLIER = '2027-02-10T08:00:00.000Z';
@@ -15,7 +19,7 @@ const LATER = '2027-02-10T18:00:00.000Z';
 const ENTRY = buildEntry(DATE, { note: 'Noon 🌸', moods: ['calm'] });
 const ENTRY_PARAMS = { path: { id: ENTRY.id } };
 
-function buildEntries(entryCount: number, note = 'Note') {
+function buildEntries(entryCount: number, note = 'Note'): Entry[] {
   return Array.from({ length: entryCount }, (_, index) =>
     buildEntry(`${1900 + index}-01-01`, { note }),
   );
@@ -27,9 +31,9 @@ describeEachServer((getTransport) => {
     api = await registerClient(getTransport());
   });
 
-  const putEntry = (changes: Partial<Entry> = {}) =>
+  const putEntry = (changes: Partial<Entry> = {}): Promise<ClientResult<Schemas['Entry']>> =>
     api.PUT('/entries/{id}', { params: ENTRY_PARAMS, body: { ...ENTRY, ...changes } });
-  const getChanges = async (since = 0) =>
+  const getChanges = async (since = 0): Promise<Schemas['ChangesPage'] | undefined> =>
     (await api.GET('/changes', { params: { query: { since } } })).data;
 
   test('an entry is returned as it was sent', async () => {
@@ -70,7 +74,10 @@ describeEachServer((getTransport) => {
 
   test('takenAt and source merge as one field', async () => {
     const params = { path: { id: getDoseId(TEST_PACK_ID, 0) } };
-    const putDose = (takenAt: string, source: 'manual' | 'case') => {
+    const putDose = (
+      takenAt: string,
+      source: DoseSource,
+    ): Promise<ClientResult<Schemas['Dose']>> => {
       const fields = { packId: TEST_PACK_ID, dayIndex: 0, dueAt: EARLIER, takenAt, source };
       const body = { ...fields, updatedAt: takenAt, fieldUpdatedAt: { takenAt } };
       return api.PUT('/doses/{id}', { params, body });
@@ -146,6 +153,11 @@ describeEachServer((getTransport) => {
     const firstPage = await getChanges();
     await putEntry();
     expect(await getChanges(firstPage?.cursor)).toMatchObject({ profile: null, entries: [] });
+  });
+
+  test('records are kept out of the phone’s unencrypted HTTP cache', async () => {
+    const { response } = await api.GET('/changes');
+    expect(response.headers.get('Cache-Control')).toBe('no-store');
   });
 
   test('another account sees none of the records', async () => {

@@ -14,7 +14,7 @@ export interface ApiFailure {
 
 export type ApiResult<Data> = { ok: true; data: Data } | ApiFailure;
 
-interface ClientResult<Data> {
+export interface ClientResult<Data> {
   data?: Data;
   error?: { fieldErrors?: FieldError[] };
   response: Response;

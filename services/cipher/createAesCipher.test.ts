@@ -4,7 +4,7 @@ import { createAesCipher } from './createAesCipher';
 
 // Node's AES behind the signatures of expo-crypto's Android module, the stricter of the two.
 jest.mock('expo-crypto', () => {
-  const { createCipheriv, createDecipheriv, randomBytes } = require('node:crypto');
+  const { createCipheriv, createDecipheriv, randomBytes } = jest.requireActual('node:crypto');
   return {
     AESEncryptionKey: {
       generate: async () => ({ encoded: async (encoding) => randomBytes(32).toString(encoding) }),
