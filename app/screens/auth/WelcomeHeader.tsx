@@ -29,7 +29,7 @@ export function WelcomeHeader({ hasNotice }: { hasNotice: boolean }): ReactEleme
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: spacing.sm },
-  tallWindowHeader: { marginTop: 40, marginBottom: spacing.lg },
+  tallWindowHeader: { marginTop: 56, marginBottom: spacing.lg },
   brand: { alignItems: 'center', gap: spacing.lg },
   compactBrand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   tagline: { maxWidth: 262 },
