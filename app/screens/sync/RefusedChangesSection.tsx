@@ -18,7 +18,7 @@ export function RefusedChangesSection(): ReactElement | null {
 
   return (
     <SectionCard
-      color={colors.error}
+      color={colors.warning}
       icon="alert-circle-outline"
       title="Not synced"
       accessory={formatCount(items.length, 'change')}

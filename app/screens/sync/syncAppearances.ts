@@ -37,7 +37,7 @@ export const SYNC_APPEARANCES: Record<SyncStatus, SyncAppearance> = {
   },
   refused: {
     icon: 'cloud-alert',
-    color: colors.error,
+    color: colors.warning,
     title: 'Needs attention',
     message: 'Something you saved is only on this device. It hasn’t reached your account.',
   },

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { BannerProps } from '@/components/Banner';
-import { colors } from '@/constants/colors';
 import { useAppSelector } from '@/hooks/useStore';
 import { formatCount } from '@/lib/format/text';
 import { selectRefusedChangeCount } from '@/store/sync/selectors';
@@ -20,7 +19,7 @@ export function useSyncNotices(): BannerProps[] {
     ...notices,
     {
       icon: SYNC_APPEARANCES.refused.icon,
-      color: colors.warning,
+      color: SYNC_APPEARANCES.refused.color,
       title: `${formatCount(refusedCount, 'change')} didn’t sync`,
       message: 'Saved on this device only. Review and try again.',
       onPress: () => navigation.navigate('SyncStatus'),
