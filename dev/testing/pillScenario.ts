@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addDays } from '@/lib/dates/calendarDate';
 import { HOUR_MS, MINUTE_MS } from '@/lib/dates/durations';

@@ -118,6 +118,13 @@ test('A time that moved into the past', async ({ page }) => {
   await captureScreen(page, 'pill-displaced');
 });
 
+test('A progestin-only pill taken very early', async ({ page }) => {
+  const pillData = buildScenePillData({ pillType: PROGESTIN_ONLY_PILL, startDate: '2027-01-12' });
+  await openToday(page, { ...toAccountSeed(pillData), now: DEFAULT_NOW - 10 * HOUR_MS });
+  await pressButton(page, /^Mark taken/);
+  await captureScreen(page, 'pill-early');
+});
+
 test('Two active packs', async ({ page }) => {
   const packs = [
     buildPack({

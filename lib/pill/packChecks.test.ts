@@ -13,6 +13,23 @@ describe('findIntervalLimit', () => {
     expect(getTakeBy('2027-02-01T09:00Z')).toBe(Date.parse('2027-02-02T12:00Z'));
   });
 
+  test.each([
+    ['2027-02-02T11:00Z', '2027-02-02T22:00Z', false],
+    ['2027-02-02T21:00Z', '2027-02-04T20:00Z', true],
+    ['2027-02-02T21:00Z', '2027-02-04T21:00Z', false],
+  ])(
+    'with the next pill taken at %s, the limit is exceeded at %s: %s',
+    (nextTakenAt, now, expected) => {
+      const pack = buildPack({ pillType: PROGESTIN_ONLY_PILL });
+      const early = markDose(buildPillData([pack]), '2027-02-01', '2027-02-01T09:00Z');
+      const pillData = markDose(early, '2027-02-02', nextTakenAt);
+
+      const limit = findIntervalLimit(pillData, Date.parse(now), 'UTC');
+
+      expect(limit?.status === 'exceeded').toBe(expected);
+    },
+  );
+
   test('a pill taken 3 hours early sets no limit', () => {
     expect(getTakeBy('2027-02-01T18:00Z')).toBeNull();
   });

@@ -11,12 +11,15 @@ import type { PillData, ScheduledDose } from './types';
 
 /** At an hour a day, this covers an edit of 24 hours together with a trip of 26. */
 const MAX_SHIFT_DAY_COUNT = 50;
+const EXCEEDED_WARNING_MS = 2 * DAY_MS;
 
 export interface IntervalLimit {
   earlyDose: ScheduledDose;
   /** The latest time for the next pill that keeps the two within `maxIntervalMs`. */
   takeBy: number;
   maxIntervalMs: number;
+  /** `exceeded` means that the next pill was taken after `takeBy`. */
+  status: 'ahead' | 'overdue' | 'exceeded';
 }
 
 /** Returns the pending dose whose time an edit or a zone change put in the past. */
@@ -44,21 +47,36 @@ export function listShiftSteps(pillData: PillData, now: number, timeZone: string
   return firstIndex === -1 ? [] : doses.slice(firstIndex, lastIndex + 2);
 }
 
-/** Finds a pill taken so early that the next one would be too far from it even when on time. */
+function getIntervalLimit(
+  earlyDose: ScheduledDose,
+  nextDose: ScheduledDose,
+  pillData: PillData,
+  now: number,
+): IntervalLimit | null {
+  if (!earlyDose.isActive || earlyDose.takenAt === null || !nextDose.isActive) return null;
+  const maxIntervalMs = DAY_MS + getMissThresholdMs(nextDose.pack.pillType, pillData.guidanceTable);
+  const takeBy = earlyDose.takenAt + maxIntervalMs;
+  // A missed next dose gets missed-pill advice instead.
+  if (takeBy >= nextDose.dueAt || getDoseStatus(nextDose, now) === 'missed') return null;
+
+  const limit = { earlyDose, takeBy, maxIntervalMs };
+  if (nextDose.takenAt === null) return { ...limit, status: now > takeBy ? 'overdue' : 'ahead' };
+  const isWarningCurrent =
+    nextDose.takenAt > takeBy && now < nextDose.takenAt + EXCEEDED_WARNING_MS;
+  return isWarningCurrent ? { ...limit, status: 'exceeded' } : null;
+}
+
+/** Finds the latest pill taken so early that the next one is too far from it even when on time. */
 export function findIntervalLimit(
   pillData: PillData,
   now: number,
   timeZone: string,
 ): IntervalLimit | null {
-  const doses = listNearbyDoses(pillData, now, timeZone);
-  const earlyIndex = doses.findLastIndex((dose) => dose.takenAt !== null);
-  const [earlyDose, nextDose] = [doses[earlyIndex], doses[earlyIndex + 1]];
-  if (!earlyDose?.isActive || earlyDose.takenAt === null) return null;
-  if (nextDose === undefined || getDoseStatus(nextDose, now) !== 'pending') return null;
-
-  const maxIntervalMs = DAY_MS + getMissThresholdMs(nextDose.pack.pillType, pillData.guidanceTable);
-  const takeBy = earlyDose.takenAt + maxIntervalMs;
-  return takeBy < nextDose.dueAt ? { earlyDose, takeBy, maxIntervalMs } : null;
+  const limits = listNearbyDoses(pillData, now, timeZone).flatMap((dose, index, doses) => {
+    const nextDose = doses[index + 1];
+    return (nextDose && getIntervalLimit(dose, nextDose, pillData, now)) ?? [];
+  });
+  return limits.at(-1) ?? null;
 }
 
 /** True when neither the current pack nor the whole pack that it follows has a mark. */

@@ -32,13 +32,13 @@ export function BlisterCell({ dose }: { dose: ScheduledDose }): ReactElement {
       onPress={() => navigation.navigate('DoseDetail', { packId, dayIndex })}
       style={styles.cell}
     >
-      <PillMarker status={status} size={30} isCurrent={isCurrent} dayNumber={dayIndex + 1} />
+      <PillMarker status={status} size={30} isCurrent={isCurrent} />
       <AppText
         variant={isCurrent ? 'captionStrong' : 'caption'}
         color={isCurrent ? tabColors.today : colors.secondaryText}
         maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
       >
-        {isCurrent ? 'Now' : dayIndex + 1}
+        {dayIndex + 1}
       </AppText>
     </Touchable>
   );

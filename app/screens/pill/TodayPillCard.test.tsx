@@ -138,6 +138,7 @@ describe('notices', () => {
     await app.press(/^Mark taken/);
 
     expect(screen.getByText('Take your next pill by tomorrow at 12:00 PM')).toBeVisible();
+    expect(screen.getByText('Next pill by tomorrow at 12:00 PM')).toBeVisible();
   });
 
   test('the refill banner shows from the alert date', async () => {
