@@ -1,7 +1,8 @@
-import { addDays } from '@/lib/dates/calendarDate';
+import { addDays, type CalendarDate } from '@/lib/dates/calendarDate';
 import { getLocalDate } from '@/lib/dates/timeZone';
 
 import { getDoseStatus, ON_TIME_WINDOW_MS } from './doseStatus';
+import { memoizeByObject } from './memoizeByObject';
 import { getSavedPacks } from './savedPacks';
 import { findDoseOnDate, listScheduledDoses } from './scheduledDoses';
 import type { PillData, ScheduledDose } from './types';
@@ -9,17 +10,20 @@ import type { PillData, ScheduledDose } from './types';
 /** Zones differ by up to 26 hours, and a dose stays pending for up to 24 more. */
 export const NEARBY_DAY_COUNT = 3;
 
-/** Returns every dose that can be pending or due around `now`, in any zone. */
+const listDosesAroundDate = memoizeByObject((pillData: PillData, date: CalendarDate) =>
+  listScheduledDoses(pillData, {
+    startDate: addDays(date, -NEARBY_DAY_COUNT),
+    endDate: addDays(date, NEARBY_DAY_COUNT),
+  }),
+);
+
+/** Returns every dose that can be pending or due around `now`. The array is shared: do not mutate it. */
 export function listNearbyDoses(
   pillData: PillData,
   now: number,
   timeZone: string,
 ): ScheduledDose[] {
-  const today = getLocalDate(now, timeZone);
-  return listScheduledDoses(pillData, {
-    startDate: addDays(today, -NEARBY_DAY_COUNT),
-    endDate: addDays(today, NEARBY_DAY_COUNT),
-  });
+  return listDosesAroundDate(pillData, getLocalDate(now, timeZone));
 }
 
 /** True for a dose that is due by the end of the local day or within 2 hours, or was displaced. */
