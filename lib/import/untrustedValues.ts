@@ -1,3 +1,5 @@
+import { capitalize } from '@/lib/format/text';
+
 // Accessors for parsed JSON and CSV, whose shape is not guaranteed.
 
 export type JsonObject = Record<string, unknown>;
@@ -34,7 +36,7 @@ export function formatName(name: string): string {
     .replace(/[._-]/g, ' ')
     .trim()
     .toLowerCase();
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return capitalize(words);
 }
 
 export type NameLookup<Value> = (name: string) => Value | undefined;
