@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -15,7 +15,13 @@ import { AppNavigation } from './navigation/AppNavigation';
 import { AppLockGate } from './screens/appLock/AppLockGate';
 import { StartupGate } from './StartupGate';
 
-export function App({ services }: { services: Services }): ReactElement {
+interface AppProps {
+  services: Services;
+  /** Rendered beside the screens, inside the same providers. */
+  children?: ReactNode;
+}
+
+export function App({ services, children }: AppProps): ReactElement {
   const runtime = getRuntime(services);
 
   useEffect(() => {
@@ -38,6 +44,7 @@ export function App({ services }: { services: Services }): ReactElement {
                   </AppLockGate>
                 </StartupGate>
               </ErrorBoundary>
+              {children}
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

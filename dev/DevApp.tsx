@@ -1,6 +1,5 @@
 import { registerDevMenuItems } from 'expo-dev-client';
 import { useEffect, useState, type ReactElement } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
 import { BottomSheet } from '@/components/BottomSheet';
@@ -30,8 +29,7 @@ export function DevApp({ services, browserFakes }: DevServices): ReactElement {
   }, [browserFakes]);
 
   return (
-    <SafeAreaProvider>
-      <App services={services} />
+    <App services={services}>
       <BottomSheet
         title="Dev controls"
         isVisible={areControlsOpen}
@@ -44,6 +42,6 @@ export function DevApp({ services, browserFakes }: DevServices): ReactElement {
           <NotificationControls notifier={browserFakes.notifier} clock={services.clock} />
         )}
       </BottomSheet>
-    </SafeAreaProvider>
+    </App>
   );
 }
