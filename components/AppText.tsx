@@ -15,11 +15,14 @@ export function AppText({
   color = colors.text,
   align,
   style,
+  'aria-live': ariaLive,
   ...textProps
 }: AppTextProps): ReactElement {
   return (
     <Text
       maxFontSizeMultiplier={2}
+      // Unlike View, the native Text does not translate aria-live.
+      accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
       {...textProps}
       style={[typography[variant], { color, textAlign: align }, style]}
     />

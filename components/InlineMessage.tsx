@@ -28,12 +28,7 @@ export function InlineMessage({ message, tone = 'error' }: InlineMessageProps): 
   }, [tone, message]);
 
   return (
-    <View
-      accessible
-      role={tone === 'error' ? 'alert' : undefined}
-
-      style={styles.row}
-    >
+    <View accessible role={tone === 'error' ? 'alert' : undefined} style={styles.row}>
       <Icon name={icon} size={16} color={color} />
       <AppText variant="caption" color={color} style={styles.text}>
         {message}

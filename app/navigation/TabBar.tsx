@@ -35,7 +35,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             onPress={selectTab}
             style={styles.tab}
           >
-            <View style={[styles.marker, isSelected && styles.selectedMarker]}>
+            {/* Android drops the radius of a flattened view that later gains a background. */}
+            <View collapsable={false} style={[styles.marker, isSelected && styles.selectedMarker]}>
               <Icon name={isSelected ? tab.selectedIcon : tab.icon} size={22} color={color} />
             </View>
             <AppText

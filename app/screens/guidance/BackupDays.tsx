@@ -42,7 +42,8 @@ const CELL_PADDING = 2;
 
 const styles = StyleSheet.create({
   days: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  cell: { width: '12.5%', padding: CELL_PADDING },
+  // At exactly 12.5%, Yoga's float rounding wraps the eighth cell on some screen widths.
+  cell: { width: '12.49%', padding: CELL_PADDING },
   day: {
     alignItems: 'center',
     paddingVertical: 6,

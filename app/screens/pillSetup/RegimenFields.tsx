@@ -93,7 +93,7 @@ export function RegimenFields({
         <>
           <AppText aria-hidden style={styles.label}>
             On those days
-          </AppText>{' '}
+          </AppText>
           <SegmentedControl
             label="On those days"
             options={BREAK_OPTIONS}
