@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { InlineMessage } from '@/components/InlineMessage';
+import { NumberedStep } from '@/components/NumberedStep';
 import { SectionCard } from '@/components/SectionCard';
 import { colors, tabColors } from '@/constants/colors';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -13,7 +14,6 @@ import { describeAdvice, MEDICAL_DISCLAIMER } from '@/lib/guidance/describeAdvic
 import { selectNow, selectTimeZone } from '@/store/clock/selectors';
 import { selectGuidanceTable } from '@/store/pill/selectors';
 
-import { AdviceSteps } from './AdviceSteps';
 import { BackupDays } from './BackupDays';
 import { SkipBreakButton } from './SkipBreakButton';
 
@@ -42,12 +42,20 @@ export function AdviceSections({ advice, actions }: AdviceSectionsProps): ReactE
         </AppText>
         <AppText color={colors.secondaryText}>
           {doseToTake
-            ? 'Here is what to do next.'
-            : 'You’re taking your pills again. Here is what’s left.'}
+            ? 'Here’s what to do next.'
+            : 'You’re taking your pills again. Here’s what’s left.'}
         </AppText>
       </SectionCard>
       <SectionCard color={tabColors.pill} icon="format-list-numbered" title="What to do">
-        <AdviceSteps steps={text.steps} />
+        {text.steps.map(({ title, detail }, index) => (
+          <NumberedStep
+            key={title}
+            number={index + 1}
+            text={title}
+            detail={detail}
+            color={tabColors.pill}
+          />
+        ))}
         {text.leafletNote !== null && <InlineMessage tone="info" message={text.leafletNote} />}
         {breakToSkip && <SkipBreakButton pack={breakToSkip.pack} />}
         {actions}
