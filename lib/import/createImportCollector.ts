@@ -1,4 +1,4 @@
-import { FLOW_OPTIONS } from '@/constants/entryOptions';
+import { FLOW_OPTIONS, SEX_ACTIVITY_OPTIONS } from '@/constants/entryOptions';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { EMPTY_ENTRY_FIELDS, isEntryEmpty } from '@/lib/records/entryFields';
 import { getSymptomLabel } from '@/lib/symptoms/catalog';
@@ -38,8 +38,9 @@ export function getDatePrefix(value: unknown): string {
   return toText(value).trim().slice(0, 10);
 }
 
-function getMappedLabel({ flow, moods = [], body = [] }: MappedValue): string {
+function getMappedLabel({ flow, activity, moods = [], body = [] }: MappedValue): string {
   if (flow !== undefined) return FLOW_OPTIONS[flow].label;
+  if (activity !== undefined) return SEX_ACTIVITY_OPTIONS[activity].label;
   return [...moods, ...body].map(getSymptomLabel).join(', ');
 }
 

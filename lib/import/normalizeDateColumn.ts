@@ -43,8 +43,8 @@ function parseDate(text: string, format: string): CalendarDate | null {
 function createAmbiguousDateError({ rowNumber, text }: DateCell): ImportError {
   return new ImportError(
     'ambiguous_date',
-    `The date “${text}” in row ${rowNumber} is ambiguous: Daypearl can’t tell the day from the ` +
-      'month. Choose the original export, or save the dates as year-month-day, like 2024-03-25.',
+    `The date “${text}” in row ${rowNumber} is ambiguous: Daypearl can’t tell which number ` +
+      'is the day. Choose the original export, or save the dates as year-month-day, like 2024-03-25.',
   );
 }
 

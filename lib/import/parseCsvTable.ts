@@ -37,9 +37,12 @@ function findHeader(
 }
 
 /** drip doubles the quotes in a note without always quoting the note, which is not valid CSV. */
-function quoteFieldsWithDoubledQuotes(text: string): string {
+function quoteFieldsWithDoubledQuotes(text: string, delimiter: string): string {
   if (!text.includes('""')) return text;
-  return text.replace(/"[^"]*(?:""[^"]*)*"(?=[,\n]|$)|([^,\n]+)/g, (field, unquoted?: string) =>
+  const quotedField = `"[^"]*(?:""[^"]*)*"(?=[${delimiter}\\n]|$)`;
+  const unquotedField = `[^${delimiter}\\n]+`;
+  const fieldPattern = new RegExp(`${quotedField}|(${unquotedField})`, 'g');
+  return text.replace(fieldPattern, (field, unquoted?: string) =>
     unquoted?.includes('""') && !unquoted.replaceAll('""', '').includes('"') ? `"${field}"` : field,
   );
 }
@@ -94,7 +97,7 @@ export function parseCsvTable(fileText: string, isHeader: HeaderPredicate): CsvT
   if (header === null) return null;
 
   const { delimiter, headerIndex } = header;
-  const validText = delimiter === ',' ? quoteFieldsWithDoubledQuotes(text) : text;
+  const validText = quoteFieldsWithDoubledQuotes(text, delimiter);
   const { data, errors } = Papa.parse<string[]>(validText, { delimiter, newline: '\n' });
   if (errors[0] !== undefined) throw createIncompleteError((errors[0].row ?? 0) + 1);
 

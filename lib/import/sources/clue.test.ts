@@ -21,6 +21,7 @@ describe('measurements.json', () => {
         { date: '2026-10-19', flow: 'light' },
         { date: '2026-10-20', flow: 'spotting' },
         { date: '2026-10-28', sex: { activity: 'protected', libido: 3 } },
+        { date: '2026-11-02', sex: { activity: 'unprotected', libido: null } },
         { date: '2026-11-16', flow: 'heavy', body: ['migraine', 'aura'] },
         { date: '2026-11-17', flow: 'medium', body: ['fatigue'] },
         { date: '2026-12-16', flow: 'medium' },
@@ -33,8 +34,8 @@ describe('measurements.json', () => {
     expect(result.skipped).toEqual([
       {
         reason: 'unsupported',
-        count: 4,
-        subjects: ['Temperature', 'Withdrawal', 'Tags', 'Weight'],
+        count: 3,
+        subjects: ['Temperature', 'Tags', 'Weight'],
       },
     ]);
   });
@@ -43,8 +44,12 @@ describe('measurements.json', () => {
     expect(result.assumptions).toEqual([
       {
         reason: 'closest_match',
-        count: 2,
-        subjects: ['“Very heavy” as “Heavy flow”', '“Exhausted” as “Fatigue”'],
+        count: 3,
+        subjects: [
+          '“Very heavy” as “Heavy flow”',
+          '“Withdrawal” as “Unprotected sex”',
+          '“Exhausted” as “Fatigue”',
+        ],
       },
     ]);
   });

@@ -1,8 +1,7 @@
 import type { MappedValue } from '../types';
 import { createNameLookup } from '../untrustedValues';
 
-// An option that is absent here has no safe equivalent and is reported as not imported. That is
-// deliberate for `withdrawal`, which is neither protected nor unprotected sex.
+// An option that is absent here has no safe equivalent and is reported as not imported.
 
 const getFeeling = createNameLookup<MappedValue>({
   happy: { moods: ['happy'] },
@@ -23,6 +22,8 @@ const getSexLife = createNameLookup<MappedValue>({
   protected: { activity: 'protected' },
   unprotected_sex: { activity: 'unprotected' },
   unprotected: { activity: 'unprotected' },
+  // Unprotected is the cautious reading, since no barrier was used.
+  withdrawal: { activity: 'unprotected', approximates: 'Withdrawal' },
   no_sex_today: { activity: 'none' },
   high_sex_drive: { libido: 3 },
   low_sex_drive: { libido: 1 },

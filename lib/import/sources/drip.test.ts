@@ -7,7 +7,7 @@ const TODAY = '2027-01-10';
 const fixtureResult = parseImportFile(readImportFixture('drip.csv').content, TODAY);
 
 function parseRow(cells) {
-  const row = { date: '2026-05-01', 'bleeding.value': '', ...cells };
+  const row = { date: '2026-05-01', ...cells };
   return parseImportFile(`${Object.keys(row)}\n${Object.values(row)}`, TODAY);
 }
 
@@ -56,6 +56,28 @@ it.each([
   expect(parseRow(cells)).toMatchObject({ entries: [], skipped: [{ reason, count: 1 }] });
 });
 
+it.each(['pain.cramps', 'mood.happy', 'sex.condom'])(
+  'recognizes a file with only the date and %s',
+  (columnName) => {
+    expect(parseRow({ [columnName]: true }).entries).toHaveLength(1);
+  },
+);
+
+it('imports excluded spotting, which cannot start a period', () => {
+  expect(parseRow({ 'bleeding.value': 0, 'bleeding.exclude': true })).toMatchObject({
+    entries: [{ flow: 'spotting' }],
+    skipped: [],
+  });
+});
+
+it('reads a condom without sex.partner as protected sex', () => {
+  expect(parseRow({ 'sex.condom': true }).entries[0].sex.activity).toBe('protected');
+});
+
+it('does not read a condom in solo sex as sex with a partner', () => {
+  expect(parseRow({ 'sex.solo': true, 'sex.condom': true }).entries).toEqual([]);
+});
+
 it('states that it reads sex on the pill as protected', () => {
   expect(parseRow({ 'sex.partner': true, 'sex.pill': true })).toMatchObject({
     entries: [{ sex: { activity: 'protected' } }],
@@ -77,4 +99,9 @@ it.each([
   expect(parseRow({ 'note.value': field, 'mood.happy': true }).entries).toMatchObject([
     { note, moods: ['happy'] },
   ]);
+});
+
+it.each([';', '\t'])('reads an unquoted note with doubled quotes between %j', (delimiter) => {
+  const csv = `date${delimiter}note.value\n2026-05-01${delimiter}""hi"", she said`;
+  expect(parseImportFile(csv, TODAY).entries[0].note).toBe('"hi", she said');
 });

@@ -27,6 +27,7 @@ const SEPARATELY_READ_COLUMNS = [
   'bleeding.exclude',
   'desire.value',
   'sex.partner',
+  'sex.solo',
   'sex.none',
   ...DRIP_CONTRACEPTIVE_COLUMNS,
 ].map(normalizeName);
@@ -61,16 +62,21 @@ function readLevel<Value>(
 function readBleeding(row: DripRow, collector: ImportCollector): void {
   const flow = readLevel(row, 'bleeding.value', FLOWS_BY_LEVEL, collector);
   if (flow === undefined) return;
-  const isExcluded = readFlag(row, 'bleeding.exclude', collector);
+  // Spotting never starts a period, so excluding it changes nothing.
+  const isExcluded = flow !== 'spotting' && readFlag(row, 'bleeding.exclude', collector);
   if (isExcluded === true) collector.countSkipped('excluded_bleeding', row.date);
   if (isExcluded === false) collector.addValue(row.date, { flow });
 }
 
 function readSex(row: DripRow, collector: ImportCollector): void {
-  const hadPartner = readFlag(row, 'sex.partner', collector);
   // `sex.none` means that no contraceptive was used, not that there was no sex.
   const wasUnprotected = readFlag(row, 'sex.none', collector);
   const methods = DRIP_CONTRACEPTIVE_COLUMNS.filter((column) => readFlag(row, column, collector));
+  const usedCondom = methods.includes('sex.condom');
+  const wasSolo = readFlag(row, 'sex.solo', collector);
+  if (wasSolo) collector.countSkipped('unsupported', 'Solo sex');
+  // A pill or an IUD can be logged on any day, but a condom implies sex.
+  const hadPartner = readFlag(row, 'sex.partner', collector) || (usedCondom && !wasSolo);
 
   if (!hadPartner) {
     if (methods.length > 0 || wasUnprotected)
@@ -79,16 +85,25 @@ function readSex(row: DripRow, collector: ImportCollector): void {
     collector.addValue(row.date, { activity: 'unprotected' });
   } else if (methods.length > 0) {
     collector.addValue(row.date, { activity: 'protected' });
-    if (!methods.includes('sex.condom')) collector.countAssumption('contraceptive_as_protected');
+    if (!usedCondom) collector.countAssumption('contraceptive_as_protected');
   } else {
     collector.countSkipped('unknown_protection', row.date);
   }
 }
 
+function isDripColumn(normalizedName: string): boolean {
+  return (
+    SEPARATELY_READ_COLUMNS.includes(normalizedName) ||
+    [getDripFlagValue, getDripNotePrefix, getDripColumnLabel].some(
+      (lookUp) => lookUp(normalizedName) !== undefined,
+    )
+  );
+}
+
 export function isDripHeader(normalizedNames: string[]): boolean {
   return (
     normalizedNames.includes(DATE_COLUMN) &&
-    normalizedNames.some((name) => /^(bleeding|note|desire|temperature)value$/.test(name))
+    normalizedNames.some((name) => name !== DATE_COLUMN && isDripColumn(name))
   );
 }
 

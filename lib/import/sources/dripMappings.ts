@@ -52,7 +52,6 @@ export const getDripColumnLabel = createNameLookup({
   'cervix.firmness': 'Cervix',
   'cervix.position': 'Cervix',
   'cervix.exclude': 'Cervix',
-  'sex.solo': 'Solo sex',
   'sex.other': 'Other contraceptive',
   'sex.note': 'Sex notes',
   'pain.other': 'Other pain',
