@@ -24,6 +24,10 @@ export interface CycleHistoryItem extends Cycle {
   usage: CycleUsage;
 }
 
+export function isCycleLeftOut({ usage }: CycleHistoryItem): boolean {
+  return usage === 'too_long' || usage === 'outlier';
+}
+
 function* iterateCyclesNewestFirst(periods: Period[]): Generator<Cycle> {
   for (let index = periods.length - 1; index > 0; index -= 1) {
     const period = periods[index - 1];

@@ -26,6 +26,12 @@ test('says that the date has passed, with the days since the last period', () =>
   });
 });
 
+test('names the year of an estimated date in an earlier year', () => {
+  expect(describePrediction(buildInput('2028-06-01'), formatters).message).toBe(
+    'The estimated date, May 10, 2027, has passed',
+  );
+});
+
 test('says when the cycle length is assumed', () => {
   expect(describePrediction(buildInput('2027-04-20', []), formatters).message).toBe(
     'Estimate · May 8 to May 12 · Assumes a 28-day cycle',
@@ -43,4 +49,11 @@ test.each([
   ['2027-04-28', 'Fertile window: May 19 to May 25'],
 ])('on %s the window is the current or next one', (today, expectedTitle) => {
   expect(describeFertileWindow(buildInput(today), formatters).title).toBe(expectedTitle);
+});
+
+test('gives no past fertile window while the period is overdue', () => {
+  expect(describeFertileWindow(buildInput('2027-05-11'), formatters)).toEqual({
+    title: 'No fertile window estimate',
+    message: 'It will be back when you log your next period.',
+  });
 });

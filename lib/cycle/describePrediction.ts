@@ -1,5 +1,6 @@
 import { getDaysBetween, type CalendarDate, type DateRange } from '@/lib/dates/calendarDate';
 import type { Formatters } from '@/lib/format/createFormatters';
+import { formatShortDate } from '@/lib/format/shortDates';
 import { formatCount } from '@/lib/format/text';
 
 import { getForecast, isPeriodOverdue, type ForecastInput } from './forecast';
@@ -22,21 +23,21 @@ function describeCountdown(today: CalendarDate, startDate: CalendarDate): string
 function describeNextPeriod(
   prediction: PeriodPrediction,
   today: CalendarDate,
-  { formatDate, formatDateRange }: Formatters,
+  formatters: Formatters,
 ): PredictionText {
   const { startDate, startRange, cycleLength, lastPeriodStartDate } = prediction;
   if (isPeriodOverdue(prediction, today)) {
     const elapsedDays = formatCount(getDaysBetween(lastPeriodStartDate, today), 'day');
     return {
       title: `${elapsedDays} since your last period began`,
-      message: `The estimated date, ${formatDate(startDate, 'short')}, has passed`,
+      message: `The estimated date, ${formatShortDate(startDate, today, formatters)}, has passed`,
     };
   }
   const basis =
     prediction.countedCycleCount < MIN_CYCLE_COUNT ? ` · Assumes a ${cycleLength}-day cycle` : '';
   return {
     title: describeCountdown(today, startDate),
-    message: `Estimate · ${formatDateRange(startRange)}${basis}`,
+    message: `Estimate · ${formatters.formatDateRange(startRange)}${basis}`,
   };
 }
 
@@ -78,10 +79,15 @@ export function describeFertileWindow(
       message: 'Your recent cycles vary too much to estimate it.',
     };
   }
-  const { fertileWindows } = getForecast(input);
-  const fertileWindow =
-    fertileWindows.find(({ endDate }) => endDate >= input.today) ?? fertileWindows[0];
-  if (fertileWindow === undefined) return null;
+  const fertileWindow = getForecast(input).fertileWindows.find(
+    ({ endDate }) => endDate >= input.today,
+  );
+  if (fertileWindow === undefined) {
+    return {
+      title: 'No fertile window estimate',
+      message: 'It will be back when you log your next period.',
+    };
+  }
   return {
     title: `Fertile window: ${formatDateRange(fertileWindow)}`,
     message: `Estimate · ${NOT_CONTRACEPTION_NOTICE}`,

@@ -24,11 +24,16 @@ export interface PeriodPrediction {
   isIrregular: boolean;
 }
 
+/** Returns the mean in whole days. */
+export function getAverageLength(lengths: number[]): number {
+  return Math.round(getMean(lengths));
+}
+
 /** `cycleLengths` is oldest first. */
 export function estimateCycleLength(cycleLengths: number[], fallbackLength: number): number {
   const countedLengths = filterCountedLengths(cycleLengths);
   if (countedLengths.length < MIN_CYCLE_COUNT) return fallbackLength;
-  return Math.round(getMean(countedLengths));
+  return getAverageLength(countedLengths);
 }
 
 function getStartRange(
@@ -68,7 +73,7 @@ export function predictNextPeriod(
     startRange: getStartRange(startDate, lengths, lastPeriod),
     cycleLength,
     periodLength:
-      countedCycles.length === 0 ? DEFAULT_PERIOD_LENGTH : Math.round(getMean(bleedingDayCounts)),
+      countedCycles.length === 0 ? DEFAULT_PERIOD_LENGTH : getAverageLength(bleedingDayCounts),
     countedCycleCount: countedCycles.length,
     isIrregular: Math.max(...lengths) - Math.min(...lengths) > MAX_REGULAR_SPREAD_DAYS,
   };

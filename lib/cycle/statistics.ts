@@ -3,10 +3,22 @@ export function getMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-/** Of two middle values, returns the smaller. Returns NaN when `values` is empty. */
-export function getLowerMedian(values: number[]): number {
+/** Returns the two middle values, which are the same for an odd count and NaN for none. */
+function getMiddleValues(values: number[]): [number, number] {
   const sortedValues = [...values].sort((a, b) => a - b);
-  return sortedValues[Math.floor((values.length - 1) / 2)] ?? NaN;
+  const middleIndex = (values.length - 1) / 2;
+  return [
+    sortedValues[Math.floor(middleIndex)] ?? NaN,
+    sortedValues[Math.ceil(middleIndex)] ?? NaN,
+  ];
+}
+
+export function getMedian(values: number[]): number {
+  return getMean(getMiddleValues(values));
+}
+
+export function getLowerMedian(values: number[]): number {
+  return getMiddleValues(values)[0];
 }
 
 /** Returns 0 for fewer than two values. */

@@ -1,4 +1,4 @@
-import type { CycleHistoryItem } from '@/lib/cycle/cycles';
+import { isCycleLeftOut, type CycleHistoryItem } from '@/lib/cycle/cycles';
 import { addDays, getDaysBetween, type DateRange } from '@/lib/dates/calendarDate';
 import { formatList } from '@/lib/format/text';
 import type { EntriesByMonth, Entry } from '@/lib/records/types';
@@ -28,10 +28,6 @@ export interface CycleDayFrequency {
   loggedCycleCounts: number[];
   /** Most frequent first. */
   symptoms: SymptomFrequency[];
-}
-
-export function isCycleLeftOut({ usage }: CycleHistoryItem): boolean {
-  return usage === 'too_long' || usage === 'outlier';
 }
 
 function chooseCycles(history: CycleHistoryItem[], range: DateRange): CycleHistoryItem[] {

@@ -4,7 +4,6 @@ import {
   type CalendarDate,
   type DateRange,
 } from '@/lib/dates/calendarDate';
-import type { Formatters } from '@/lib/format/createFormatters';
 import { formatCount, formatNumber } from '@/lib/format/text';
 
 /** `recent` and `all` end today, so they follow the clock. */
@@ -59,31 +58,6 @@ export function getPreviousRange(range: DateRange): DateRange {
     startDate: addDays(range.startDate, -getDayCount(range)),
     endDate: addDays(range.startDate, -1),
   };
-}
-
-function isSameYear(firstDate: CalendarDate, secondDate: CalendarDate): boolean {
-  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
-}
-
-/** Omits the year when `date` is in the year of `contextDate`. */
-export function formatShortDate(
-  date: CalendarDate,
-  contextDate: CalendarDate,
-  { formatDate }: Formatters,
-): string {
-  return formatDate(date, isSameYear(date, contextDate) ? 'short' : 'shortWithYear');
-}
-
-/** Dec 3 to Dec 29, 2026 */
-export function formatRange(
-  { startDate, endDate }: DateRange,
-  today: CalendarDate,
-  formatters: Formatters,
-): string {
-  const end = formatShortDate(endDate, today, formatters);
-  return startDate === endDate
-    ? end
-    : `${formatShortDate(startDate, endDate, formatters)} to ${end}`;
 }
 
 /** 28 of 30 days logged */

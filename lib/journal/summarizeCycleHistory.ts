@@ -1,5 +1,5 @@
 import type { CycleHistoryItem } from '@/lib/cycle/cycles';
-import { estimateCycleLength } from '@/lib/cycle/prediction';
+import { getAverageLength, MIN_CYCLE_COUNT } from '@/lib/cycle/prediction';
 import { formatCount } from '@/lib/format/text';
 
 export interface CycleHistorySummary {
@@ -10,17 +10,16 @@ export interface CycleHistorySummary {
 /** `history` is newest first. */
 export function summarizeCycleHistory(history: CycleHistoryItem[]): CycleHistorySummary {
   const lengths = history.filter(({ usage }) => usage === 'counted').map(({ length }) => length);
-  if (lengths.length < 2) {
+  if (lengths.length < MIN_CYCLE_COUNT) {
     return {
       headline:
         history.length === 0
           ? 'No full cycle yet'
           : `${formatCount(history.length, 'cycle')} so far`,
-      detail:
-        'Each new period completes a cycle. Your average appears once 2 cycles count toward it.',
+      detail: `Each new period completes a cycle. Your average appears after ${MIN_CYCLE_COUNT} cycles.`,
     };
   }
-  const averageLength = estimateCycleLength(history.map(({ length }) => length).reverse(), NaN);
+  const averageLength = getAverageLength(lengths);
   const [shortest, longest] = [Math.min(...lengths), Math.max(...lengths)];
   const spread = shortest === longest ? '' : `, from ${shortest} to ${longest} days`;
   return {

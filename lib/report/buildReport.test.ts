@@ -26,6 +26,17 @@ describe('cycle summary', () => {
     });
   });
 
+  test('the median of an even number of cycles is the mean of the middle two', () => {
+    const irregularStarts = ['2026-09-01', '2026-09-25', '2026-11-25', '2026-12-14', '2027-01-28'];
+    const range = { startDate: '2026-09-01', endDate: '2027-02-10' };
+
+    const report = buildTestReport({ entries: buildPeriodEntries(irregularStarts) }, { range });
+
+    expect(getFacts(report, 'Cycle')['Median cycle']).toBe(
+      '34.5 days over 4 cycles (shortest 19, longest 61)',
+    );
+  });
+
   test('ignores periods after the range', () => {
     const range = { startDate: '2026-09-01', endDate: '2026-09-30' };
 

@@ -1,11 +1,10 @@
 import { FLOW_OPTIONS } from '@/constants/entryOptions';
-import type { CycleHistoryItem } from '@/lib/cycle/cycles';
+import { isCycleLeftOut, type CycleHistoryItem } from '@/lib/cycle/cycles';
 import { isBleeding } from '@/lib/cycle/periods';
-import { getLowerMedian } from '@/lib/cycle/statistics';
+import { getMedian } from '@/lib/cycle/statistics';
 import { addDays, type DateRange } from '@/lib/dates/calendarDate';
 import type { Formatters } from '@/lib/format/createFormatters';
 import { formatCount, formatNumber } from '@/lib/format/text';
-import { isCycleLeftOut } from '@/lib/journal/cycleDayFrequency';
 import type { JournalData } from '@/lib/journal/JournalData';
 import type { Entry, Flow } from '@/lib/records/types';
 
@@ -37,7 +36,7 @@ function listLengthFacts(cycles: CycleHistoryItem[]): ReportFact[] {
 
   const lengths = cycles.map((cycle) => cycle.length);
   const extremes = `shortest ${Math.min(...lengths)}, longest ${Math.max(...lengths)}`;
-  const value = `${getLowerMedian(lengths)} days over ${cycles.length} cycles (${extremes})`;
+  const value = `${getMedian(lengths)} days over ${cycles.length} cycles (${extremes})`;
   return [lengthsFact, { label: 'Median cycle', value }];
 }
 

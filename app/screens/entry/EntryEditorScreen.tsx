@@ -8,6 +8,7 @@ import { SectionCard } from '@/components/SectionCard';
 import { tabColors } from '@/constants/colors';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppSelector } from '@/hooks/useStore';
+import { isSameYear } from '@/lib/format/shortDates';
 import { selectToday } from '@/store/clock/selectors';
 
 import { EntryForm } from './EntryForm';
@@ -20,8 +21,7 @@ export function EntryEditorScreen({
   const { formatDate } = useFormatters();
   // Read once, so that a time zone change cannot replace a form that holds edits.
   const [today] = useState(useAppSelector(selectToday));
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  const title = formatDate(date, isThisYear ? 'full' : 'fullWithYear');
+  const title = formatDate(date, isSameYear(date, today) ? 'full' : 'fullWithYear');
 
   if (date <= today) {
     return <EntryForm key={date} date={date} title={title} initialSectionId={section} />;

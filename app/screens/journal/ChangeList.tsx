@@ -6,13 +6,14 @@ import { RowGroup } from '@/components/RowGroup';
 import { colors, tabColors } from '@/constants/colors';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
+import { formatShortRange } from '@/lib/format/shortDates';
 import { formatCount, formatNumber } from '@/lib/format/text';
 import {
   formatChange,
   MIN_COMPARED_DAY_COUNT,
   type RangeComparison,
 } from '@/lib/journal/compareRanges';
-import { formatRange, getDayCount, getPreviousRange } from '@/lib/journal/rangeSelection';
+import { getDayCount, getPreviousRange } from '@/lib/journal/rangeSelection';
 
 import { BarRow } from './BarRow';
 import { InsufficientDataNotice } from './InsufficientDataNotice';
@@ -27,7 +28,7 @@ interface ChangeListProps {
 export function ChangeList({ comparison, range, today }: ChangeListProps): ReactElement {
   const formatters = useFormatters();
   const { loggedDayCount, previousLoggedDayCount, changes } = comparison;
-  const previousRangeText = formatRange(getPreviousRange(range), today, formatters);
+  const previousRangeText = formatShortRange(getPreviousRange(range), today, formatters);
   return (
     <>
       <AppText color={colors.secondaryText}>

@@ -5,12 +5,16 @@ import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/RowGroup';
 import { categoryColors, colors, tabColors } from '@/constants/colors';
 import { useFormatters } from '@/hooks/useFormatters';
-import { MAX_CYCLE_LENGTH, type CycleHistoryItem, type CycleUsage } from '@/lib/cycle/cycles';
+import {
+  isCycleLeftOut,
+  MAX_CYCLE_LENGTH,
+  type CycleHistoryItem,
+  type CycleUsage,
+} from '@/lib/cycle/cycles';
 import { getCycleDay, type Period } from '@/lib/cycle/periods';
 import { addDays, type CalendarDate } from '@/lib/dates/calendarDate';
+import { formatShortRange, formatShortDate } from '@/lib/format/shortDates';
 import { formatCount } from '@/lib/format/text';
-import { isCycleLeftOut } from '@/lib/journal/cycleDayFrequency';
-import { formatRange, formatShortDate } from '@/lib/journal/rangeSelection';
 import { summarizeCycleHistory } from '@/lib/journal/summarizeCycleHistory';
 
 import { BarRow } from './BarRow';
@@ -72,7 +76,7 @@ export function CycleHistoryList({ periods, history, today }: CycleHistoryListPr
           return (
             <BarRow
               key={startDate}
-              title={formatRange(range, today, formatters)}
+              title={formatShortRange(range, today, formatters)}
               value={formatCount(length, 'day')}
               caption={formatCount(bleedingDayCount, 'bleeding day') + USAGE_NOTES[usage]}
             >

@@ -5,7 +5,8 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { tabColors } from '@/constants/colors';
 import { useFormatters } from '@/hooks/useFormatters';
-import { formatRange, getSelectionLabel, type RangeSelection } from '@/lib/journal/rangeSelection';
+import { formatShortRange } from '@/lib/format/shortDates';
+import { getSelectionLabel, type RangeSelection } from '@/lib/journal/rangeSelection';
 
 import { RangePicker } from './RangePicker';
 
@@ -16,7 +17,7 @@ export function RangeChip(props: ComponentProps<typeof RangePicker>): ReactEleme
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label =
     selection.kind === 'custom'
-      ? formatRange(range, today, formatters)
+      ? formatShortRange(range, today, formatters)
       : getSelectionLabel(selection);
 
   function changeSelection(newSelection: RangeSelection): void {
