@@ -10,7 +10,7 @@ import { findFirstSkippableDose, planSkipBreakWrites } from '@/lib/pill/packWrit
 import { planRescheduleWrites, type ScheduleChange } from '@/lib/pill/rescheduleWrites';
 import { listScheduledDoses } from '@/lib/pill/scheduledDoses';
 import type { PillData, ScheduledDose } from '@/lib/pill/types';
-import type { PillType } from '@/lib/records/types';
+import type { PillType, RuleSet } from '@/lib/records/types';
 
 import {
   applyWrites,
@@ -30,6 +30,20 @@ export interface ScenarioState {
 }
 
 type Step = (state: ScenarioState) => ScenarioState;
+
+/** Restates the thresholds without the guidance table. */
+const THRESHOLD_HOURS: Record<RuleSet, number> = {
+  combined: 24,
+  progestin_only: 3,
+  desogestrel_only: 3,
+  drospirenone_only: 3,
+  estradiol_valerate: 12,
+};
+
+/** The longest time from the previous active pill to `dose` that is not a miss. */
+export function getMaxGapMs(dose: ScheduledDose): number {
+  return (24 + THRESHOLD_HOURS[dose.pack.pillType.ruleSet]) * HOUR_MS;
+}
 
 export const PROPERTY_PARAMETERS = { seed: 20270201, numRuns: 120 };
 
@@ -81,6 +95,14 @@ const takeNextPillOnTime: Step = (state) => {
   return markNow({ ...state, now: dose?.dueAt ?? state.now }, dose);
 };
 
+function createEarlyPillStep(earlyHours: number): Step {
+  return (state) => {
+    const dose = listScenarioDoses(state).find(({ dueAt }) => dueAt > state.now);
+    const now = Math.max(state.now, (dose?.dueAt ?? 0) - earlyHours * HOUR_MS);
+    return markNow({ ...state, now }, dose);
+  };
+}
+
 const takePillsOnTimeForAWeek: Step = (state) =>
   Array.from({ length: 7 }).reduce(takeNextPillOnTime, state);
 
@@ -96,6 +118,7 @@ const skipBreak: Step = (state) => {
 const step: fc.Arbitrary<Step> = fc.oneof(
   { weight: 6, arbitrary: fc.constantFrom(takeNextPillOnTime, takePillsOnTimeForAWeek) },
   { weight: 3, arbitrary: fc.constantFrom(markCurrentDose, takeMissedPill) },
+  { weight: 3, arbitrary: fc.integer({ min: 1, max: 23 }).map(createEarlyPillStep) },
   { weight: 1, arbitrary: fc.constant(skipBreak) },
   {
     weight: 6,

@@ -3,12 +3,14 @@ import * as fc from 'fast-check';
 import { buildPillType } from '@/dev/testing/buildPack';
 import {
   createPillScenario,
+  getMaxGapMs,
   listScenarioDoses,
   PROPERTY_PARAMETERS,
 } from '@/dev/testing/pillScenario';
 import { addDays } from '@/lib/dates/calendarDate';
 import { HOUR_MS } from '@/lib/dates/durations';
 import { getLocalDate } from '@/lib/dates/timeZone';
+import { planNotifications } from '@/lib/reminders/planNotifications';
 
 import { getMissedPillAdvice } from './advice';
 
@@ -93,4 +95,62 @@ test('a combination pill missed in the last active week means skipping the comin
     expect(advice.breakToSkip.id).toBe(breakDose.id);
     return true;
   }, combinationPillWithBreak);
+});
+
+describe('the time between active pills, by takenAt', () => {
+  /** Returns each gap that no break falls in, with the dose that was next when it began. */
+  function listGaps({ doses, now }) {
+    const takenDoses = doses
+      .filter((dose) => dose.isActive && dose.takenAt !== null)
+      .sort((first, second) => first.takenAt - second.takenAt);
+    return takenDoses.flatMap(({ takenAt }, index) => {
+      const lastTakenIndex = doses.findLastIndex(
+        (dose) => dose.isActive && dose.takenAt !== null && dose.takenAt <= takenAt,
+      );
+      const dose = doses[lastTakenIndex + 1];
+      if (!dose?.isActive) return [];
+      const endAt = takenDoses[index + 1]?.takenAt;
+      const deadline = takenAt + getMaxGapMs(dose);
+      return [{ dose, deadline, endAt: endAt ?? now, isOpen: endAt === undefined }];
+    });
+  }
+
+  test('is a missed pill to take, once over 24 hours plus the threshold', () => {
+    assertInEveryState((state) => {
+      const gap = listGaps(state).find(({ isOpen, deadline }) => isOpen && state.now > deadline);
+      if (gap === undefined) return false;
+      expect(state.advice.doseToTake.date >= gap.dose.date).toBe(true);
+      return true;
+    });
+  });
+
+  test('means 2 days of backup on a progestin-only pill, once over 27 hours', () => {
+    assertInEveryState((state) => {
+      const gap = listGaps(state).findLast(({ deadline, endAt }) => endAt > deadline);
+      if (gap === undefined || isCombination(gap.dose)) return false;
+      const requiredDate = addDays(getLocalDate(gap.endAt, state.timeZone), 2);
+      if (requiredDate < state.today) return false;
+      expect(state.advice.backup.untilDate >= requiredDate).toBe(true);
+      return true;
+    });
+  });
+
+  test('has a reminder at least an hour before it is too long', () => {
+    const options = { snoozes: [], isDiscreet: false, isForeground: false };
+    assertInEveryState((state) => {
+      const gap = listGaps(state).find(({ isOpen }) => isOpen);
+      if (gap === undefined || gap.dose.dueAt <= state.now) return false;
+      const { due, upcoming } = planNotifications(
+        state.pillData,
+        options,
+        state.now,
+        state.timeZone,
+      );
+      const reminder = [...due, ...upcoming].find(
+        ({ dose }) => dose?.packId === gap.dose.packId && dose.dayIndex === gap.dose.dayIndex,
+      );
+      expect(reminder.fireAt).toBeLessThanOrEqual(gap.deadline - HOUR_MS);
+      return true;
+    });
+  });
 });

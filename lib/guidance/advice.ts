@@ -3,9 +3,11 @@ import { DAY_MS } from '@/lib/dates/durations';
 import { getLocalDate } from '@/lib/dates/timeZone';
 import { NEARBY_DAY_COUNT } from '@/lib/pill/currentDose';
 import { isAwaitingMark } from '@/lib/pill/doseStatus';
+import { getMissThresholdMs } from '@/lib/pill/regimen';
 import { getSavedPacks } from '@/lib/pill/savedPacks';
 import { listPackDoses } from '@/lib/pill/scheduledDoses';
 import { listScheduledPacks } from '@/lib/pill/scheduledPacks';
+import { getTakeAt, getTakeBy } from '@/lib/pill/takeBy';
 import type { PillData, ScheduledDose, ScheduledPack } from '@/lib/pill/types';
 
 import {
@@ -29,8 +31,8 @@ export interface MissedPillAdvice {
   missedDoses: ScheduledDose[];
   /** The pill that "Take now" records, or null once the user has resumed. */
   doseToTake: ScheduledDose | null;
-  /** The next active pill, on the day that the missed one is made up, unless a break comes first. */
-  nextDose: ScheduledDose | null;
+  /** When to take the next active pill. Null after the day of the made-up pill, or before a break. */
+  nextPillAt: number | null;
   backup: Backup | null;
   /** The first day of the break that the user should skip, or null. */
   breakToSkip: ScheduledDose | null;
@@ -67,12 +69,16 @@ function findDoseToTake({ lastDose }: Episode, context: AdviceContext): Schedule
   return laterTakenDoses.length === 0 || canCatchUp ? lastDose : null;
 }
 
-function findNextDose({ lastDose }: Episode, { doses }: AdviceContext): ScheduledDose | null {
+/** A missed pill that is still untaken is assumed to be taken now. */
+function getNextPillAt({ lastDose }: Episode, { doses, table, now }: AdviceContext): number | null {
   const dose = doses.find(
     (candidate) =>
       candidate.date > lastDose.date && (!candidate.isActive || isAwaitingMark(candidate)),
   );
-  return dose?.isActive ? dose : null;
+  if (!dose?.isActive) return null;
+  const thresholdMs = getMissThresholdMs(dose.pack.pillType, table);
+  const takeBy = getTakeBy(dose.takeBy, lastDose.takenAt === null ? now : null, thresholdMs);
+  return getTakeAt({ dueAt: dose.dueAt, takeBy });
 }
 
 function findBreakToSkip(
@@ -90,7 +96,7 @@ function findBreakToSkip(
     pack.id === breakDose.packId &&
     pack.pillType.kind === 'combination' &&
     dayIndex >= pack.pillType.activeDays - context.table.lastActiveWeekDays;
-  // Once the pill is taken and the break has begun, the user has made her choice.
+  // After the first break day, a made-up pill no longer keeps the advice on screen.
   const isDecided =
     takenAt !== null && breakDose.date < today && !wasTakenToday(episode.lastDose, context);
   return isInLastActiveWeek && !isDecided ? breakDose : null;
@@ -124,9 +130,9 @@ export function getMissedPillAdvice(
     pack: episode.lastDose.pack,
     missedDoses: [...(addsEarlierDoses ? episode.earlierUntakenDoses : []), ...episode.doses],
     doseToTake,
-    nextDose:
+    nextPillAt:
       doseToTake !== null || wasTakenToday(episode.lastDose, context)
-        ? findNextDose(episode, context)
+        ? getNextPillAt(episode, context)
         : null,
     backup,
     breakToSkip,

@@ -43,7 +43,7 @@ function getDoseBackupDays(
 ): number {
   const rules = getRules(dose, context.table);
   if (missedCount < rules.backupFromMissedCount) return 0;
-  const thresholdStart = dose.missedAt - rules.missThresholdHours * HOUR_MS;
+  const thresholdStart = dose.takeBy - rules.missThresholdHours * HOUR_MS;
   const overdueMs = (dose.takenAt ?? context.now) - thresholdStart;
   return rules.extendedBackup !== null && overdueMs > rules.extendedBackup.afterHours * HOUR_MS
     ? Math.max(rules.backupDays, rules.extendedBackup.backupDays)

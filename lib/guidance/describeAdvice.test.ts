@@ -1,6 +1,7 @@
 import {
   buildPack,
   buildPillData,
+  markDose,
   NATAZIA,
   PROGESTIN_ONLY_PILL,
   SLYND,
@@ -12,11 +13,14 @@ import { describeAdvice } from './describeAdvice';
 
 const formatters = createFormatters({ regionCode: 'US', uses24HourClock: false, firstWeekday: 0 });
 
-function getAdviceText(packOptions, isoNow) {
-  const pillData = buildPillData([buildPack(packOptions)]);
+function describeAt(pillData, isoNow) {
   const now = Date.parse(isoNow);
   const context = { table: pillData.guidanceTable, formatters, now, timeZone: 'UTC' };
   return describeAdvice(getMissedPillAdvice(pillData, now, 'UTC'), context);
+}
+
+function getAdviceText(packOptions, isoNow) {
+  return describeAt(buildPillData([buildPack(packOptions)]), isoNow);
 }
 
 const listTitles = ({ steps }) => steps.map((step) => step.title);
@@ -52,6 +56,13 @@ test('backup across a break gives the end date with the break skipped', () => {
   const { backupNotes } = getAdviceText({ trackingStartDate: '2027-02-17' }, '2027-02-19T09:00Z');
 
   expect(backupNotes[0]).toContain('Friday, February 26');
+});
+
+test('a miss caused by an early pill says so', () => {
+  const pack = buildPack({ pillType: PROGESTIN_ONLY_PILL });
+  const pillData = markDose(buildPillData([pack]), '2027-02-01', '2027-02-01T09:00Z');
+
+  expect(describeAt(pillData, '2027-02-02T13:00Z').backupNotes[0]).toContain('too long a gap');
 });
 
 test('a break that has begun is ended today', () => {

@@ -44,17 +44,17 @@ function describeMissedPills(doses: ScheduledDose[], { formatDate }: Formatters)
   return `${doses.length === 1 ? 'pill' : 'pills'} ${pillNumbers}`;
 }
 
-function describeNextPill(dose: ScheduledDose, context: AdviceTextContext): string {
+function describeNextPill(takeAt: number, context: AdviceTextContext): string {
   const { table, formatters, now, timeZone } = context;
   const doseText = createDoseText(getLocalDate(now, timeZone), timeZone, formatters);
-  return fillTemplate(dose.dueAt > now ? table.text.takeNextPill : table.text.takeDuePill, {
-    pill: doseText.formatDoseName(dose),
-    time: doseText.formatTime(dose.dueAt),
+  return fillTemplate(takeAt > now ? table.text.takeNextPill : table.text.takeDuePill, {
+    pill: doseText.formatDoseName({ dueAt: takeAt }),
+    time: doseText.formatTime(takeAt),
   });
 }
 
 function listSteps(advice: MissedPillAdvice, context: AdviceTextContext): GuidanceStep[] {
-  const { missedDoses, doseToTake, nextDose, backup, breakToSkip } = advice;
+  const { missedDoses, doseToTake, nextPillAt, backup, breakToSkip } = advice;
   const { text, ruleSets } = context.table;
   const rules = ruleSets[advice.pack.pillType.ruleSet];
   const steps: GuidanceStep[] = [];
@@ -62,8 +62,8 @@ function listSteps(advice: MissedPillAdvice, context: AdviceTextContext): Guidan
   if (doseToTake !== null) {
     steps.push(missedDoses.length > 1 ? rules.takeLatestMissedPill : rules.takeMissedPill);
   }
-  if (nextDose !== null) {
-    steps.push({ title: describeNextPill(nextDose, context), detail: rules.nextPillDetail });
+  if (nextPillAt !== null) {
+    steps.push({ title: describeNextPill(nextPillAt, context), detail: rules.nextPillDetail });
   }
   if (backup !== null) {
     const days = formatCount(backup.days, 'day');
@@ -78,11 +78,18 @@ function listSteps(advice: MissedPillAdvice, context: AdviceTextContext): Guidan
   return steps;
 }
 
+/** True for a dose that counts because the previous pill was early, and whose status is not missed. */
+function isMissedOnlyByGap({ takenAt, takeBy, missedAt }: ScheduledDose, now: number): boolean {
+  const instant = takenAt ?? now;
+  return takeBy < instant && instant <= missedAt;
+}
+
 function listBackupNotes(advice: MissedPillAdvice, context: AdviceTextContext): string[] {
-  const { backup, breakToSkip, isLateStart } = advice;
+  const { missedDoses, backup, breakToSkip, isLateStart } = advice;
   if (backup === null) return [];
   const { text } = context.table;
   const notes: string[] = [];
+  if (missedDoses.some((dose) => isMissedOnlyByGap(dose, context.now))) notes.push(text.longGap);
   if (isLateStart) notes.push(text.lateStart);
   if (backup.includesBreak) {
     const date = context.formatters.formatDate(backup.untilDateIfSkipped, 'full');

@@ -29,7 +29,7 @@ function isCounted(
 ): boolean {
   if (!dose.isTracked) return false;
   const instant = dose.takenAt ?? now;
-  if (instant > dose.missedAt) return true;
+  if (instant > dose.takeBy) return true;
   if (countedPreviousDose === undefined || instant <= dose.dueAt + ON_TIME_WINDOW_MS) return false;
   const midnight = getEndOfDueDay(dose);
   return midnight < instant && wasUntakenAt(countedPreviousDose, midnight);
@@ -51,9 +51,7 @@ export function listEpisodes(doses: ScheduledDose[], now: number): Episode[] {
     if (openEpisode === null) {
       const earlierUntakenDoses = episodes
         .flatMap((episode) => episode.doses)
-        .filter(
-          (earlier) => earlier.packId === dose.packId && wasUntakenAt(earlier, dose.missedAt),
-        );
+        .filter((earlier) => earlier.packId === dose.packId && wasUntakenAt(earlier, dose.takeBy));
       openEpisode = { doses: [], lastDose: dose, earlierUntakenDoses, isLateStart: false };
       episodes.push(openEpisode);
     }

@@ -48,6 +48,7 @@ export const guidanceTableSchema = object({
     skipBreak: step,
     endBreak: step,
     lateStart: text,
+    longGap: text,
     backupNotStarted: text,
     backupAcrossBreak: createTemplateSchema('date'),
     backupAfterBreak: text,

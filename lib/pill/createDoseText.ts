@@ -18,7 +18,7 @@ export interface DoseText {
   /** today at 9:00 PM */
   formatDayAndTime(instant: number): string;
   /** "today’s pill", or "the pill for Tue, Jan 12". */
-  formatDoseName(dose: ScheduledDose): string;
+  formatDoseName(dose: Pick<ScheduledDose, 'dueAt'>): string;
 }
 
 export function createDoseText(

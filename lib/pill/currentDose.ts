@@ -1,10 +1,12 @@
 import { addDays, type CalendarDate } from '@/lib/dates/calendarDate';
+import { MINUTE_MS } from '@/lib/dates/durations';
 import { getLocalDate } from '@/lib/dates/timeZone';
 
 import { getDoseStatus, ON_TIME_WINDOW_MS } from './doseStatus';
 import { memoizeByObject } from './memoizeByObject';
 import { getSavedPacks } from './savedPacks';
 import { findDoseOnDate, listScheduledDoses } from './scheduledDoses';
+import { getTakeAt } from './takeBy';
 import type { PillData, ScheduledDose } from './types';
 
 /** Zones differ by up to 26 hours, and a dose stays pending for up to 24 more. */
@@ -26,12 +28,13 @@ export function listNearbyDoses(
   return listDosesAroundDate(pillData, getLocalDate(now, timeZone));
 }
 
-/** True for a dose that is due by the end of the local day or within 2 hours, or was displaced. */
+/** True for a dose to take by the end of the local day or within 2 hours, or was displaced. */
 export function isDoseReached(dose: ScheduledDose, now: number, timeZone: string): boolean {
+  const takeAt = getTakeAt(dose);
   return (
-    dose.dueAt <= now + ON_TIME_WINDOW_MS ||
+    takeAt <= now + ON_TIME_WINDOW_MS ||
     dose.displacedAt !== null ||
-    getLocalDate(dose.dueAt, timeZone) <= getLocalDate(now, timeZone)
+    getLocalDate(takeAt, timeZone) <= getLocalDate(now, timeZone)
   );
 }
 
@@ -58,4 +61,10 @@ export function getCurrentDose(
 export function findNextActiveDose(pillData: PillData, dose: ScheduledDose): ScheduledDose | null {
   const range = { startDate: addDays(dose.date, 1), endDate: addDays(dose.pack.lastDate, 1) };
   return listScheduledDoses(pillData, range).find((candidate) => candidate.isActive) ?? null;
+}
+
+/** True when the previous dose was marked in the last minute and `dose` is not yet due. */
+export function isRepeatedMark(pillData: PillData, dose: ScheduledDose, now: number): boolean {
+  const previousTakenAt = findDoseOnDate(pillData, addDays(dose.date, -1))?.takenAt ?? null;
+  return previousTakenAt !== null && now - previousTakenAt < MINUTE_MS && now < dose.dueAt;
 }

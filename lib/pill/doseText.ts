@@ -21,7 +21,3 @@ export function getDoseStatusLabel(dose: ScheduledDose, now: number): string {
     ? BREAK_DAY_LABELS[dose.pack.pillType.breakType]
     : STATUS_LABELS[status];
 }
-
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}

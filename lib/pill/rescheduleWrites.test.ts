@@ -9,9 +9,10 @@ import {
 import { getLocalDate, getLocalTime } from '@/lib/dates/timeZone';
 
 import { getDoseStatus } from './doseStatus';
-import { findDisplacedDose, listShiftSteps } from './packChecks';
 import { planRescheduleWrites } from './rescheduleWrites';
 import { findDoseOnDate, listScheduledDoses } from './scheduledDoses';
+import { listShiftSteps } from './shiftSteps';
+import { findDisplacedDose } from './urgentDoses';
 
 const NEW_YORK = 'America/New_York';
 

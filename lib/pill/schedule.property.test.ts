@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import {
   createPillScenario,
+  getMaxGapMs,
   listScenarioDoses,
   PROPERTY_PARAMETERS,
 } from '@/dev/testing/pillScenario';
@@ -11,15 +12,7 @@ import { HOUR_MS } from '@/lib/dates/durations';
 import { getCurrentDose } from './currentDose';
 import { getDoseStatus } from './doseStatus';
 
-const THRESHOLD_HOURS = {
-  combined: 24,
-  progestin_only: 3,
-  drospirenone_only: 3,
-  estradiol_valerate: 12,
-};
-
 const listPairs = (items) => items.slice(1).map((item, index) => [items[index], item]);
-const getThresholdHours = (dose) => THRESHOLD_HOURS[dose.pack.pillType.ruleSet];
 
 /** `isViolation` takes the doses of two consecutive days and the state. */
 function expectNoViolatingPair(isViolation) {
@@ -39,10 +32,9 @@ test('every day has exactly one dueAt, in order', () => {
   );
 });
 
-test('no gap over 24 hours plus the threshold goes without a miss', () => {
+test('no gap from the previous dueAt over 24 hours plus the threshold goes without a miss', () => {
   expectNoViolatingPair((previous, dose, { now }) => {
-    const gapHours = ((dose.takenAt ?? now) - previous.dueAt) / HOUR_MS;
-    const isLongGap = dose.isActive && gapHours > 24 + getThresholdHours(dose);
+    const isLongGap = dose.isActive && (dose.takenAt ?? now) - previous.dueAt > getMaxGapMs(dose);
     return isLongGap && getDoseStatus(dose, now) !== 'missed';
   });
 });

@@ -1,4 +1,4 @@
-import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
+import { getDaysBetween, type CalendarDate, type DateRange } from '@/lib/dates/calendarDate';
 import type { GuidanceTable } from '@/lib/guidance/tableSchema';
 import type { Dose } from '@/lib/records/types';
 
@@ -6,6 +6,7 @@ import { listDueTimes } from './dueTimes';
 import { memoizeByObject } from './memoizeByObject';
 import { getMissThresholdMs, getTabletCount } from './regimen';
 import { findPackById, listScheduledPacks } from './scheduledPacks';
+import { getTakeBy } from './takeBy';
 import type { PillData, ScheduledDose, ScheduledPack } from './types';
 
 const listUnmarkedDoses = memoizeByObject(
@@ -16,6 +17,7 @@ const listUnmarkedDoses = memoizeByObject(
       packId: pack.id,
       pack,
       dayIndex,
+      takeBy: dueTime.missedAt,
       takenAt: null,
       source: 'manual',
       isActive: dayIndex < pack.pillType.activeDays,
@@ -25,18 +27,33 @@ const listUnmarkedDoses = memoizeByObject(
 );
 
 /** A marked dose keeps the `dueAt` of its record, whatever schedule a later merge brings. */
-const applyRecord = memoizeByObject(
-  (dose: ScheduledDose, record: Dose | undefined, thresholdMs: number): ScheduledDose => {
-    if (record === undefined || record.takenAt === null) return dose;
-    const dueAt = Date.parse(record.dueAt);
-    return {
-      ...dose,
-      dueAt,
-      missedAt: dueAt === dose.dueAt ? dose.missedAt : dueAt + thresholdMs,
-      takenAt: Date.parse(record.takenAt),
-      source: record.source,
-      isTracked: true,
-    };
+function applyRecord(
+  dose: ScheduledDose,
+  record: Dose | undefined,
+  thresholdMs: number,
+): ScheduledDose {
+  if (record === undefined || record.takenAt === null) return dose;
+  const dueAt = Date.parse(record.dueAt);
+  return {
+    ...dose,
+    dueAt,
+    missedAt: dueAt === dose.dueAt ? dose.missedAt : dueAt + thresholdMs,
+    takenAt: Date.parse(record.takenAt),
+    source: record.source,
+    isTracked: true,
+  };
+}
+
+const applyMarks = memoizeByObject(
+  (
+    unmarkedDose: ScheduledDose,
+    record: Dose | undefined,
+    previousTakenAt: number | null,
+    thresholdMs: number,
+  ): ScheduledDose => {
+    const dose = applyRecord(unmarkedDose, record, thresholdMs);
+    const takeBy = getTakeBy(dose.missedAt, dose.isActive ? previousTakenAt : null, thresholdMs);
+    return takeBy === dose.takeBy ? dose : { ...dose, takeBy };
   },
 );
 
@@ -44,18 +61,34 @@ const listMarkedDoses = memoizeByObject(
   (
     pack: ScheduledPack,
     records: Record<number, Dose> | undefined,
+    previousPackTakenAt: number | null,
     guidanceTable: GuidanceTable,
   ): ScheduledDose[] => {
     const thresholdMs = getMissThresholdMs(pack.pillType, guidanceTable);
-    return listUnmarkedDoses(pack, guidanceTable).map((dose) =>
-      applyRecord(dose, records?.[dose.dayIndex], thresholdMs),
-    );
+    let previousTakenAt = previousPackTakenAt;
+    return listUnmarkedDoses(pack, guidanceTable).map((unmarkedDose) => {
+      const record = records?.[unmarkedDose.dayIndex];
+      const dose = applyMarks(unmarkedDose, record, previousTakenAt, thresholdMs);
+      previousTakenAt = dose.takenAt;
+      return dose;
+    });
   },
 );
 
+/** Returns the `takenAt` of the day before `pack` starts, if that day had an active pill. */
+function getPreviousPackTakenAt(pillData: PillData, pack: ScheduledPack): number | null {
+  const previousPack = pack.previousPackId === null ? null : pillData.packs[pack.previousPackId];
+  if (!previousPack) return null;
+  const dayIndex = getDaysBetween(previousPack.startDate, pack.startDate) - 1;
+  const takenAt = pillData.dosesByPack[previousPack.id]?.[dayIndex]?.takenAt;
+  return takenAt && dayIndex < previousPack.pillType.activeDays ? Date.parse(takenAt) : null;
+}
+
 /** Returns one dose for each day of `pack`. The array is shared: do not mutate it. */
 export function listPackDoses(pillData: PillData, pack: ScheduledPack): ScheduledDose[] {
-  return listMarkedDoses(pack, pillData.dosesByPack[pack.id], pillData.guidanceTable);
+  const { dosesByPack, guidanceTable } = pillData;
+  const previousPackTakenAt = getPreviousPackTakenAt(pillData, pack);
+  return listMarkedDoses(pack, dosesByPack[pack.id], previousPackTakenAt, guidanceTable);
 }
 
 /** Returns at most one dose for each date in `range`, in order, projected packs included. */

@@ -37,6 +37,11 @@ export interface ScheduledDose {
   dueAt: number;
   /** The dose is missed after this instant, not at it. */
   missedAt: number;
+  /**
+   * The dose counts as missed in the guidance after this instant. It is before `missedAt` when the
+   * previous active pill was taken early.
+   */
+  takeBy: number;
   takenAt: number | null;
   source: DoseSource;
   /** False on break days. */

@@ -2,6 +2,7 @@ import { DAY_MS } from '@/lib/dates/durations';
 
 import {
   ACTION_FAILED_NOTIFICATION_ID,
+  LATE_MARK_NOTIFICATION_ID,
   MAX_PENDING_NOTIFICATIONS,
   TEST_NOTIFICATION_ID,
 } from './constants';
@@ -10,7 +11,11 @@ import type { AlertTimes, LocalNotification, NotificationKind, NotificationPlan 
 /** These are displayed once: at their time, or immediately if it passed before they were planned. */
 const ONE_TIME_KINDS: NotificationKind[] = ['refill', 'takeNow'];
 /** These are sent outside the plan, so their absence from it does not cancel them. */
-const UNPLANNED_IDS = [TEST_NOTIFICATION_ID, ACTION_FAILED_NOTIFICATION_ID];
+const UNPLANNED_IDS = [
+  TEST_NOTIFICATION_ID,
+  ACTION_FAILED_NOTIFICATION_ID,
+  LATE_MARK_NOTIFICATION_ID,
+];
 /** Longer than the longest pack. */
 const ALERT_TIME_RETENTION_MS = 400 * DAY_MS;
 

@@ -58,9 +58,11 @@ export interface Wording {
   repeatReminderTitle: string;
   /** Replaces the friendly message of a reminder that fires after the miss threshold. */
   overdueReminderText: string;
+  earlyReminder: Message;
   snooze: Message;
   takeNow: Message;
   missedPill: Message;
+  lateMark: Message;
   refill: Message;
 }
 
@@ -69,6 +71,10 @@ const STANDARD_WORDING: Wording = {
   newPackReminderTitle: 'Time for the first pill of your pack',
   repeatReminderTitle: 'Your pill is still waiting',
   overdueReminderText: 'It is now overdue. Open Daypearl to see what to do.',
+  earlyReminder: {
+    title: 'Take your pill within the hour',
+    text: 'Your last one was early, so this one can’t wait for its usual time.',
+  },
   snooze: { title: 'Time for your pill', text: 'Back again, as you asked.' },
   takeNow: {
     title: 'Take your pill now',
@@ -78,10 +84,16 @@ const STANDARD_WORDING: Wording = {
     title: 'You may have missed a pill',
     text: 'It isn’t marked as taken. Open Daypearl now to see what to do.',
   },
+  lateMark: { title: 'That pill was taken late', text: 'Open Daypearl now to see what to do.' },
   refill: {
     title: 'Time for a refill',
     text: 'Your pills are running low. Order your next pack so that it arrives in time.',
   },
+};
+
+const DISCREET_ALERT: Message = {
+  title: 'Something needs your attention',
+  text: 'Open Daypearl now to see what to do.',
 };
 
 const DISCREET_WORDING: Wording = {
@@ -89,12 +101,14 @@ const DISCREET_WORDING: Wording = {
   reminderTitle: 'Your daily reminder',
   newPackReminderTitle: 'Your daily reminder',
   repeatReminderTitle: 'Your reminder is still waiting',
+  earlyReminder: {
+    ...STANDARD_WORDING.earlyReminder,
+    title: 'Your reminder is due within the hour',
+  },
   snooze: { ...STANDARD_WORDING.snooze, title: 'Your daily reminder' },
   takeNow: { ...STANDARD_WORDING.takeNow, title: 'Your reminder is due now' },
-  missedPill: {
-    title: 'Something needs your attention',
-    text: 'Open Daypearl now to see what to do.',
-  },
+  missedPill: DISCREET_ALERT,
+  lateMark: DISCREET_ALERT,
   refill: { title: 'Something to plan this week', text: 'Open Daypearl for the details.' },
 };
 

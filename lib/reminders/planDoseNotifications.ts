@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@/lib/dates/durations';
 import { listReminderInstants } from '@/lib/pill/reminderTimes';
+import { getTakeAt, isNeededEarly } from '@/lib/pill/takeBy';
 import type { ScheduledDose } from '@/lib/pill/types';
 
 import { getReminderMessage, type Wording } from './messages';
@@ -9,7 +10,7 @@ import type { DoseReference, LocalNotification, Snooze } from './types';
 
 /** An older reminder is dismissed, so that its Taken action is not mistaken for today's. */
 const REMINDER_LIFETIME_MS = DAY_MS;
-/** A dose is missed after `missedAt`, not at it. */
+/** A dose is missed after its threshold, not at it. */
 const MISSED_ALERT_DELAY_MS = MINUTE_MS;
 
 export function isSameDose(first: DoseReference, second: DoseReference): boolean {
@@ -25,7 +26,7 @@ export function isReminderExpired(fireAt: number, now: number): boolean {
 }
 
 function isMissedAt(dose: ScheduledDose, instant: number): boolean {
-  return dose.isActive && instant > dose.missedAt;
+  return dose.isActive && instant > dose.takeBy;
 }
 
 function getReminderTitle(dose: ScheduledDose, reminderIndex: number, wording: Wording): string {
@@ -45,6 +46,19 @@ export function planReminders(dose: ScheduledDose, wording: Wording): LocalNotif
       : getReminderMessage(dose.date, reminderIndex),
     dose: toDoseReference(dose),
   }));
+}
+
+export function planEarlyReminder(dose: ScheduledDose, wording: Wording): LocalNotification[] {
+  if (!isNeededEarly(dose)) return [];
+  return [
+    {
+      ...wording.earlyReminder,
+      id: `reminder:${dose.id}:early`,
+      kind: 'reminder',
+      fireAt: getTakeAt(dose),
+      dose: toDoseReference(dose),
+    },
+  ];
 }
 
 export function planSnooze(
@@ -82,14 +96,20 @@ export function planTakeNowAlert(
 }
 
 /** The alert has no Taken action, because the user must read the guidance first. */
-export function planMissedAlert(dose: ScheduledDose, wording: Wording): LocalNotification[] {
+export function planMissedAlert(
+  dose: ScheduledDose,
+  now: number,
+  wording: Wording,
+): LocalNotification[] {
   if (!dose.isActive) return [];
+  // An early mark can arrive from the case or another device after the `takeBy` that it sets.
+  const deadline = dose.takeBy + MISSED_ALERT_DELAY_MS > now ? dose.takeBy : dose.missedAt;
   return [
     {
       ...wording.missedPill,
       id: `missedPill:${dose.id}`,
       kind: 'missedPill',
-      fireAt: dose.missedAt + MISSED_ALERT_DELAY_MS,
+      fireAt: deadline + MISSED_ALERT_DELAY_MS,
       dose: null,
     },
   ];

@@ -8,7 +8,7 @@ import {
   TEST_PACK_ID,
 } from '@/dev/testing/buildPack';
 
-import { REMINDER_MESSAGES } from './messages';
+import { getWording, REMINDER_MESSAGES } from './messages';
 import { planNotifications } from './planNotifications';
 
 const DEFAULT_OPTIONS = { snoozes: [], isDiscreet: false, isForeground: false };
@@ -167,6 +167,39 @@ describe('missed-pill alerts', () => {
   });
 });
 
+describe('after a progestin-only pill taken 12 hours early', () => {
+  const buildTakenEarly = (packOptions) =>
+    markDose(
+      buildData({ pillType: PROGESTIN_ONLY_PILL, ...packOptions }),
+      '2027-02-01',
+      '2027-02-01T09:00Z',
+    );
+
+  test('a reminder fires an hour before the gap reaches 27 hours', () => {
+    const { upcoming } = getPlan(buildTakenEarly(), '2027-02-01T09:00Z');
+
+    expect(listTimes(upcoming).slice(0, 2)).toEqual(['02-02 11:00', '02-02 21:00']);
+  });
+
+  test('that reminder counts toward the 42', () => {
+    const pillData = buildTakenEarly({ reminderTimes: ['21:00', '22:00', '23:00'] });
+
+    expect(listTimes(getPlan(pillData, '2027-02-01T23:30Z').upcoming)).toHaveLength(42);
+  });
+
+  test('the missed-pill alert fires once the gap is over 27 hours', () => {
+    const { upcoming } = getPlan(buildTakenEarly(), '2027-02-01T09:00Z');
+
+    expect(listTimes(upcoming, 'missedPill')[0]).toBe('02-02 12:01');
+  });
+
+  test('a mark that arrives after those 27 hours keeps the alert at the threshold', () => {
+    const { upcoming } = getPlan(buildTakenEarly(), '2027-02-02T13:00Z');
+
+    expect(listTimes(upcoming, 'missedPill')[0]).toBe('02-03 00:01');
+  });
+});
+
 describe('wording', () => {
   /** Covers every kind, a new pack, and a reminder after the miss threshold. */
   function listAllTexts(isDiscreet) {
@@ -185,7 +218,9 @@ describe('wording', () => {
     const { upcoming, due } = getPlan(pillData, changedAt, { isDiscreet, snoozes });
     const notifications = [...upcoming, ...due];
     expect(new Set(notifications.map(({ kind }) => kind)).size).toBe(6);
-    return [...notifications.flatMap(({ title, text }) => [title, text]), ...REMINDER_MESSAGES];
+    const { earlyReminder, lateMark } = getWording(isDiscreet);
+    const messages = [...notifications, earlyReminder, lateMark];
+    return [...messages.flatMap(({ title, text }) => [title, text]), ...REMINDER_MESSAGES];
   }
 
   test('no text names a brand, birth control, a period or a symptom', () => {

@@ -13,6 +13,7 @@ import { PLANNED_DAY_COUNT } from './constants';
 import { getWording, SCHEDULE_EXPIRY_MESSAGE, type Wording } from './messages';
 import {
   isReminderExpired,
+  planEarlyReminder,
   planMissedAlert,
   planReminders,
   planSnooze,
@@ -87,9 +88,12 @@ export function planNotifications(
     return [...due, ...sortByFireAt(upcoming).slice(0, limit)];
   }
 
-  const reminders = doses.flatMap((dose) => planReminders(dose, wording));
+  const reminders = doses.flatMap((dose) => [
+    ...planEarlyReminder(dose, wording),
+    ...planReminders(dose, wording),
+  ]);
   const snoozedReminders = doses.flatMap((dose) => planSnooze(dose, snoozes, wording));
-  const missedAlerts = doses.flatMap((dose) => planMissedAlert(dose, wording));
+  const missedAlerts = doses.flatMap((dose) => planMissedAlert(dose, now, wording));
   const notifications = sortByFireAt([
     ...[
       ...limitUpcoming(reminders, MAX_UPCOMING_REMINDERS),

@@ -1,11 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import {
-  findDisplacedDose,
-  findIntervalLimit,
-  isPillUseInDoubt,
-  listShiftSteps,
-} from '@/lib/pill/packChecks';
+import { isPillUseInDoubt } from '@/lib/pill/pillUse';
+import { listShiftSteps } from '@/lib/pill/shiftSteps';
+import { findDisplacedDose, findDoseNeededEarly } from '@/lib/pill/urgentDoses';
 import { selectToday } from '@/store/clock/selectors';
 import type { RootState } from '@/store/types';
 
@@ -13,7 +10,7 @@ import { createScheduleSelector, selectCurrentPack, selectPillData } from './sel
 
 export const selectDisplacedDose = createScheduleSelector(findDisplacedDose);
 
-export const selectIntervalLimit = createScheduleSelector(findIntervalLimit);
+export const selectDoseNeededEarly = createScheduleSelector(findDoseNeededEarly);
 
 export const selectShiftSteps = createScheduleSelector(listShiftSteps);
 

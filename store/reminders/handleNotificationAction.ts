@@ -8,6 +8,7 @@ import { markDoseTaken } from '@/store/pill/doseThunks';
 import { selectStorageStatus } from '@/store/storageStatus/selectors';
 import type { AppThunk } from '@/store/types';
 
+import { alertAboutLateMark } from './alertAboutLateMark';
 import { snoozesChanged } from './remindersSlice';
 import { selectSnoozes } from './selectors';
 
@@ -42,7 +43,10 @@ export function handleNotificationAction(
   dose: DoseReference,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { notifier }) => {
-    if (await dispatch(saveAction(action, dose))) return;
+    if (await dispatch(saveAction(action, dose))) {
+      if (action === 'taken') await dispatch(alertAboutLateMark([dose]));
+      return;
+    }
     const { title, text } = ACTION_FAILED_MESSAGE;
     await notifier.display(ACTION_FAILED_NOTIFICATION_ID, text, {
       kind: 'reminder',

@@ -1,9 +1,11 @@
+import type { ScheduledDose } from '@/lib/pill/types';
 import { matchOpening } from '@/lib/smartCase/matchOpening';
 import { getFailure, SmartCaseError } from '@/lib/smartCase/SmartCaseError';
 import type { CaseEvent } from '@/lib/smartCase/types';
 import { persistState } from '@/store/persistence/thunks';
 import { markDoseTaken } from '@/store/pill/doseThunks';
 import { readPillContext } from '@/store/pill/readPillContext';
+import { alertAboutLateMark } from '@/store/reminders/alertAboutLateMark';
 import type { AppThunk } from '@/store/types';
 
 import { selectCaseConnectionStatus, selectCaseEvents, selectPairedCase } from './selectors';
@@ -32,10 +34,9 @@ export function connectCase(deviceId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Returns false for a duplicate. */
-function recordEvent(event: CaseEvent, pairedAt: number): AppThunk<boolean> {
-  return (dispatch, getState) => {
-    if (selectCaseEvents(getState()).some((stored) => isSameEvent(stored, event))) return false;
+/** Returns the dose that the event marked, or null. */
+function recordEvent(event: CaseEvent, pairedAt: number): AppThunk<ScheduledDose | null> {
+  return (dispatch) => {
     const { pillData, now, timeZone } = dispatch(readPillContext());
     const match = matchOpening(pillData, Date.parse(event.openedAt), { pairedAt, now, timeZone });
     if (match.type === 'dose') {
@@ -44,7 +45,23 @@ function recordEvent(event: CaseEvent, pairedAt: number): AppThunk<boolean> {
       dispatch(markDoseTaken(dose.packId, dose.dayIndex, options));
     }
     dispatch(caseEventReceived({ ...event, consumed: match.type !== 'needsConfirmation' }));
-    return true;
+    return match.type === 'dose' ? match.dose : null;
+  };
+}
+
+/** Skips duplicates, and returns the number of new events. */
+function recordEvents(events: CaseEvent[], pairedAt: number): AppThunk<Promise<number>> {
+  return async (dispatch, getState) => {
+    const markedDoses: ScheduledDose[] = [];
+    let newEventCount = 0;
+    for (const event of events) {
+      if (selectCaseEvents(getState()).some((stored) => isSameEvent(stored, event))) continue;
+      newEventCount += 1;
+      const dose = dispatch(recordEvent(event, pairedAt));
+      if (dose !== null) markedDoses.push(dose);
+    }
+    await dispatch(alertAboutLateMark(markedDoses));
+    return newEventCount;
   };
 }
 
@@ -55,7 +72,7 @@ function transferLog(): AppThunk<Promise<void>> {
     const pairedCase = selectPairedCase(getState());
     if (pairedCase === null) return;
 
-    const newEvents = events.filter((event) => dispatch(recordEvent(event, pairedCase.pairedAt)));
+    const newEventCount = await dispatch(recordEvents(events, pairedCase.pairedAt));
     if (events.length > 0) {
       // The case deletes what is acknowledged, so the events must be stored first.
       await dispatch(persistState()).catch((error: unknown) => {
@@ -63,7 +80,7 @@ function transferLog(): AppThunk<Promise<void>> {
       });
     }
     for (const event of events) await smartCase.acknowledge(event);
-    if (newEvents.length > 0) return dispatch(transferLog());
+    if (newEventCount > 0) return dispatch(transferLog());
 
     dispatch(caseSyncSucceeded({ syncedAt: clock.getNow(), batteryPct }));
     if (rejectedRecordCount > 0) dispatch(caseSyncFailed('malformedPacket'));

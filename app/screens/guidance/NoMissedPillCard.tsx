@@ -8,6 +8,7 @@ import { SectionCard } from '@/components/SectionCard';
 import { colors } from '@/constants/colors';
 import { useAppSelector } from '@/hooks/useStore';
 import { getDoseStatus } from '@/lib/pill/doseStatus';
+import { getTakeAt } from '@/lib/pill/takeBy';
 import { selectNow } from '@/store/clock/selectors';
 import { selectCurrentDose } from '@/store/pill/selectors';
 
@@ -20,7 +21,8 @@ export function NoMissedPillCard(): ReactElement {
 
   let message = 'There’s nothing to make up. Keep to your usual time.';
   if (dose !== null && getDoseStatus(dose, now) === 'pending') {
-    const time = dose.dueAt > now ? `at ${doseText.formatTime(dose.dueAt)}` : 'now, as it’s due';
+    const takeAt = getTakeAt(dose);
+    const time = takeAt > now ? `at ${doseText.formatTime(takeAt)}` : 'now, as it’s due';
     message = `Take ${doseText.formatDoseName(dose)} ${time}.`;
   }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { colors } from '@/constants/colors';
-import { capitalize } from '@/lib/pill/doseText';
+import { capitalize } from '@/lib/format/text';
 import type { ScheduledDose } from '@/lib/pill/types';
 
 import { useDoseText } from './useDoseText';

@@ -4,8 +4,8 @@ import { ListRow } from '@/components/ListRow';
 import { tabColors } from '@/constants/colors';
 import { useAppSelector } from '@/hooks/useStore';
 import { findNextActiveDose } from '@/lib/pill/currentDose';
+import { isNeededEarly } from '@/lib/pill/takeBy';
 import type { ScheduledDose } from '@/lib/pill/types';
-import { selectIntervalLimit } from '@/store/pill/noticeSelectors';
 import { selectPillData } from '@/store/pill/selectors';
 
 import { useDoseText } from './useDoseText';
@@ -14,15 +14,13 @@ import { useDoseText } from './useDoseText';
 export function NextPillRow({ dose }: { dose: ScheduledDose }): ReactElement | null {
   const doseText = useDoseText();
   const nextDose = useAppSelector((state) => findNextActiveDose(selectPillData(state), dose));
-  const limit = useAppSelector(selectIntervalLimit);
   if (nextDose === null) return null;
 
   const isBreakNext = dose.isActive && nextDose.dayIndex === 0 && dose.date < dose.pack.lastDate;
   const subject = nextDose.dayIndex === 0 ? 'Next pack' : 'Next pill';
-  const time =
-    limit?.earlyDose.id === dose.id
-      ? `by ${doseText.formatDayAndTime(limit.takeBy)}`
-      : doseText.formatDayAndTime(nextDose.dueAt);
+  const time = isNeededEarly(nextDose)
+    ? `by ${doseText.formatDayAndTime(nextDose.takeBy)}`
+    : doseText.formatDayAndTime(nextDose.dueAt);
   return (
     <ListRow
       icon="clock-outline"

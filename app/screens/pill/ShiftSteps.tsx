@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { SectionCard } from '@/components/SectionCard';
 import { colors, tabColors } from '@/constants/colors';
 import { useAppSelector } from '@/hooks/useStore';
-import { capitalize } from '@/lib/pill/doseText';
+import { capitalize } from '@/lib/format/text';
 import { selectShiftSteps } from '@/store/pill/noticeSelectors';
 
 import { useDoseText } from './useDoseText';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { DateTimeField } from '@/components/DateTimeField';
 import { useAppSelector } from '@/hooks/useStore';
 import { getInstant, getLocalDate, getLocalTime } from '@/lib/dates/timeZone';
-import { capitalize } from '@/lib/pill/doseText';
+import { capitalize } from '@/lib/format/text';
 import { getEarliestTakenAt } from '@/lib/pill/takenAt';
 import type { ScheduledDose } from '@/lib/pill/types';
 import { selectTimeZone, selectToday } from '@/store/clock/selectors';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/ListRow';
 import type { PillProduct } from '@/constants/pillCatalog';
-import { capitalize } from '@/lib/pill/doseText';
+import { capitalize } from '@/lib/format/text';
 import { KIND_LABELS } from '@/lib/pill/regimen';
 
 interface ProductRowProps {

@@ -7,7 +7,7 @@ import { SectionCard } from '@/components/SectionCard';
 import { tabColors } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { useAppSelector } from '@/hooks/useStore';
-import { capitalize } from '@/lib/pill/doseText';
+import { capitalize } from '@/lib/format/text';
 import type { NotificationKind } from '@/lib/reminders/types';
 import { selectNow } from '@/store/clock/selectors';
 import {

@@ -44,6 +44,7 @@ class GuidanceText(ApiModel):
     skip_break: GuidanceStep
     end_break: GuidanceStep
     late_start: str
+    long_gap: str
     backup_not_started: str
     backup_across_break: str
     backup_after_break: str

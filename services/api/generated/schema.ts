@@ -682,6 +682,8 @@ export interface components {
             endBreak: components["schemas"]["GuidanceStep"];
             /** Latestart */
             lateStart: string;
+            /** Longgap */
+            longGap: string;
             /** Backupnotstarted */
             backupNotStarted: string;
             /** Backupacrossbreak */
