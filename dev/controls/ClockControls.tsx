@@ -6,6 +6,7 @@ import type { FakeClock } from '../fakes/createFakeClock';
 import { ControlGroup, createActions } from './ControlGroup';
 import { formatClock } from './formatClock';
 
+/** Berlin is six hours ahead of New York for most of the year, and Dhaka always is of UTC. */
 const TIME_ZONES = [
   'America/Los_Angeles',
   'America/New_York',
@@ -26,6 +27,7 @@ export function ClockControls({ clock }: { clock: FakeClock }): ReactElement {
         actions={{
           '+15 min': () => clock.advance(15 * MINUTE_MS),
           '+1 hour': () => clock.advance(HOUR_MS),
+          '+6 hours': () => clock.advance(6 * HOUR_MS),
           '+1 day': () => clock.advance(DAY_MS),
           '+7 days': () => clock.advance(7 * DAY_MS),
           Reset: () => clock.setNow(Date.now()),

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
 import type { LocalNotification } from '@/lib/reminders/types';
 
 import type { FakeNotifier } from '../fakes/createFakeNotifier';
@@ -47,14 +48,16 @@ export function NotificationControls({
         />
       ))}
       <AppText variant="bodyStrong">Scheduled notifications: {pending.length}</AppText>
-      {pending.map(({ id, fireAt, kind, text }) => (
-        <ListRow
-          key={id}
-          title={formatClock(fireAt, clock.getTimeZone())}
-          value={kind}
-          subtitle={text}
-        />
-      ))}
+      <RowGroup role="group" aria-label="Scheduled notifications">
+        {pending.map(({ id, fireAt, kind, text }) => (
+          <ListRow
+            key={id}
+            title={formatClock(fireAt, clock.getTimeZone())}
+            value={kind}
+            subtitle={text}
+          />
+        ))}
+      </RowGroup>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { DEMO_LOGIN } from '@/dev/demo/demoLogin';
 
-import { openApp, openToday, pressButton, signIn } from '../support/app';
+import { openApp, openToday, signIn } from '../support/app';
+import { pressDevControls } from '../support/devControls';
 import { expect, test } from '../support/test';
 
 test('the demo login opens on its current pack', async ({ page }) => {
@@ -13,9 +14,7 @@ test('the demo login opens on its current pack', async ({ page }) => {
 test('the dev controls move the app’s clock', async ({ page }) => {
   await openToday(page);
 
-  await page.keyboard.press('F2');
-  await pressButton(page, '+1 day');
-  await pressButton(page, 'Close');
+  await pressDevControls(page, '+1 day');
 
   await expect(page.getByText('Wednesday, January 13')).toBeVisible();
 });

@@ -1,17 +1,11 @@
-import { createLogin, fillLogin, openApp, pressButton, signIn } from '../support/app';
+import { openApp, pressButton, signIn, signUp } from '../support/app';
+import { choosePill, finishSetup } from '../support/pillSetup';
 import { expect, test } from '../support/test';
 
 test('a new user’s pill and mood appear in a second browser profile', async ({ page, browser }) => {
-  const login = createLogin();
-  await openApp(page);
-  await fillLogin(page, login);
-  await pressButton(page, 'Create account');
-  await pressButton(page, 'Subscribe');
-  await page.getByLabel('Search pills').fill('yaz');
-  await pressButton(page, /^Yaz/);
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Continue');
-  await pressButton(page, 'Save pack');
+  const login = await signUp(page);
+  await choosePill(page, 'Yaz');
+  await finishSetup(page);
   await pressButton(page, /^Mark taken/);
   await page.getByRole('checkbox', { name: 'Happy' }).click();
   await page.evaluate(() => daypearl.runtime.flush());

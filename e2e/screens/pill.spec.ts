@@ -6,14 +6,13 @@ import {
   markDoses,
   PROGESTIN_ONLY_PILL,
 } from '@/dev/testing/buildPack';
+import { HOUR_MS } from '@/lib/dates/durations';
 
 import { openTab, openToday, pressButton } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { DEFAULT_NOW, DEFAULT_TIME_ZONE } from '../support/environment';
 import { buildScenePillData, toAccountSeed } from '../support/pillSeed';
 import { expect, test } from '../support/test';
-
-const HOUR_MS = 3_600_000;
 
 test('A pill from due to taken, with its details', async ({ page }) => {
   await openToday(

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { openApp, pressButton, seedAccount, signIn } from '../support/app';
+import { openApp, pickValue, pressButton, seedAccount, signIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/test';
 
@@ -8,12 +8,6 @@ async function openOnboarding(page: Page) {
   const [login] = await Promise.all([seedAccount(), openApp(page)]);
   await signIn(page, login);
   await expect(page.getByLabel('Search pills')).toBeVisible();
-}
-
-async function pickValue(page: Page, fieldName: RegExp, value: string) {
-  await pressButton(page, fieldName);
-  await page.getByLabel(/^(Date|Time) \(/).fill(value);
-  await pressButton(page, 'Done');
 }
 
 test('Pill Setup with a catalog pill', async ({ page }) => {

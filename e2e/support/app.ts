@@ -41,6 +41,23 @@ export async function signIn(page: Page, login: Login): Promise<void> {
   await pressButton(page, 'Sign in');
 }
 
+/** Creates an account and subscribes through the screens, and ends on Pill Setup. */
+export async function signUp(page: Page): Promise<Login> {
+  const login = createLogin();
+  await openApp(page);
+  await fillLogin(page, login);
+  await pressButton(page, 'Create account');
+  await pressButton(page, 'Subscribe');
+  return login;
+}
+
+/** Presses a `DateTimeField` and confirms a `YYYY-MM-DD` or `HH:mm` value. */
+export async function pickValue(page: Page, fieldName: RegExp, value: string): Promise<void> {
+  await pressButton(page, fieldName);
+  await page.getByLabel(/^(Date|Time) \(/).fill(value);
+  await pressButton(page, 'Done');
+}
+
 export async function seedAccount(seed: Partial<AccountSeed> = {}): Promise<Login> {
   const accountSeed = { ...createLogin(), now: DEFAULT_NOW, isSubscribed: true, ...seed };
   await createSeededAccount({ baseUrl: API_URL, fetch }, accountSeed);
