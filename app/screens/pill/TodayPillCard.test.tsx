@@ -123,6 +123,16 @@ describe('notices', () => {
     expect(screen.getByText('Due at 4:00 PM')).toBeVisible();
   });
 
+  test('a stepped shift names its pill, which is not the missed one', async () => {
+    const pack = { ...FROM_DAY_10, pillType: PROGESTIN_ONLY_PILL };
+    const app = await renderAppWithPack('2027-02-10T12:00Z', pack);
+    await app.applyChange(() => app.services.clock.setTimeZone('America/New_York'));
+
+    await app.applyChange(() => app.services.clock.setNow(Date.parse('2027-02-11T02:00Z')));
+
+    expect(screen.getByText(/^Pill 11 is due tomorrow at 6:00 PM/)).toBeVisible();
+  });
+
   test('a time that moved into the past asks for the pill now', async () => {
     const app = await renderAppWithPack('2027-02-10T13:00Z', FROM_DAY_10);
 

@@ -4,6 +4,7 @@ import type { BannerProps } from '@/components/Banner';
 import { colors } from '@/constants/colors';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { getUtcOffsetMinutes } from '@/lib/dates/timeZone';
+import { formatDoseTitle } from '@/lib/pill/doseText';
 import { selectShiftSteps } from '@/store/pill/noticeSelectors';
 import { changeTravelMode } from '@/store/pill/scheduleThunks';
 import { selectHomeTimeZone, selectTravelMode } from '@/store/pill/selectors';
@@ -26,8 +27,8 @@ export function useShiftNotice(): BannerProps | null {
   return {
     icon: 'stairs-up',
     color: colors.warning,
-    title: 'Your pill time is moving in steps',
-    message: `Take it ${doseText.formatDayAndTime(firstStep.dueAt)}. It reaches ${doseText.formatTime(lastStep.dueAt)} on ${doseText.formatDate(lastStep.dueAt)}.`,
+    title: 'Your pill time is shifting',
+    message: `${formatDoseTitle(firstStep)} is due ${doseText.formatDayAndTime(firstStep.dueAt)}. You’re back to ${doseText.formatTime(lastStep.dueAt)} on ${doseText.formatDate(lastStep.dueAt)}.`,
     onPress: () => navigation.navigate('Tabs', { screen: 'Pill' }),
     actions:
       travelMode === 'local' && isAway
