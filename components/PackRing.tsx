@@ -20,7 +20,7 @@ interface PackRingProps {
   currentIndex: number | null;
   size: number;
   onMarkerPress: (dayIndex: number) => void;
-  /** Shown in the center. Screen readers skip the markers, so it must describe the pack. */
+  /** Shown in the center. Screen readers skip the markers, so the caller must describe the pack. */
   children: ReactNode;
 }
 

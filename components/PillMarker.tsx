@@ -24,10 +24,13 @@ const STATUS_SYMBOLS = {
   missed: { color: colors.error, path: 'M8.5 8.5l7 7M15.5 8.5l-7 7' },
 };
 
+const MIN_NUMBERED_SIZE = 20;
+const NUMBER_FONT_SIZE_RATIO = 0.48;
+
 interface PillMarkerProps {
   status: DoseStatus;
   size: number;
-  /** Highlights the marker in gold. An unmarked day then shows `dayNumber`. */
+  /** Highlights the marker in gold. An unmarked day then shows `dayNumber`, if it fits. */
   isCurrent?: boolean;
   dayNumber?: number;
 }
@@ -93,12 +96,12 @@ export function PillMarker({
           </>
         )}
       </Svg>
-      {isCurrent && symbol === null && (
+      {isCurrent && symbol === null && size >= MIN_NUMBERED_SIZE && (
         <AppText
           variant="captionStrong"
           allowFontScaling={false}
           color={status === 'pending' ? colors.textOnFill : tabColors.today}
-          style={styles.number}
+          style={[styles.number, { fontSize: size * NUMBER_FONT_SIZE_RATIO }]}
         >
           {dayNumber}
         </AppText>

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { PackRing } from '@/components/PackRing';
 import { tabColors } from '@/constants/colors';
+import { spacing } from '@/constants/spacing';
 import { useAppSelector } from '@/hooks/useStore';
 import { getDoseStatus } from '@/lib/pill/doseStatus';
 import { getRegimenLength } from '@/lib/pill/regimen';
@@ -14,23 +15,23 @@ import { selectNow } from '@/store/clock/selectors';
 import { selectPillData } from '@/store/pill/selectors';
 
 import { describeDose } from './describeDose';
+import { RingDayNumber } from './RingDayNumber';
 import { RingSummary } from './RingSummary';
 import { useDoseText } from './useDoseText';
+import type { PillCardLayout } from './usePillCardLayout';
 
-const RING_SIZE = 244;
-const COMPACT_RING_SIZE = 208;
-const MAX_COMPACT_WINDOW_HEIGHT = 700;
+const RING_SIZES: Record<PillCardLayout, number> = { large: 244, medium: 208, compact: 120 };
 
 interface DoseRingProps {
   /** The current dose, or the first dose of a pack that has yet to start. */
   dose: ScheduledDose;
   hasStarted: boolean;
+  layout: PillCardLayout;
 }
 
-export function DoseRing({ dose, hasStarted }: DoseRingProps): ReactElement {
+export function DoseRing({ dose, hasStarted, layout }: DoseRingProps): ReactElement {
   const navigation = useNavigation();
   const doseText = useDoseText();
-  const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT;
   const { pack, packId } = dose;
   const statuses = useAppSelector(
     (state) =>
@@ -51,20 +52,31 @@ export function DoseRing({ dose, hasStarted }: DoseRingProps): ReactElement {
     navigation.navigate('DoseDetail', { packId, dayIndex });
   }
 
+  const ringProps = {
+    statuses,
+    slotCount: getRegimenLength(pack.pillType),
+    currentIndex: hasStarted ? dose.dayIndex : null,
+    size: RING_SIZES[layout],
+    onMarkerPress: openDose,
+  };
+  const summary = (
+    <RingSummary
+      dose={dose}
+      description={description}
+      layout={layout}
+      onPress={() => openDose(dose.dayIndex)}
+    />
+  );
+
+  if (layout !== 'compact') return <PackRing {...ringProps}>{summary}</PackRing>;
   return (
-    <PackRing
-      statuses={statuses}
-      slotCount={getRegimenLength(pack.pillType)}
-      currentIndex={hasStarted ? dose.dayIndex : null}
-      size={isCompact ? COMPACT_RING_SIZE : RING_SIZE}
-      onMarkerPress={openDose}
-    >
-      <RingSummary
-        dose={dose}
-        description={description}
-        isCompact={isCompact}
-        onPress={() => openDose(dose.dayIndex)}
-      />
-    </PackRing>
+    <View style={styles.row}>
+      <PackRing {...ringProps}>
+        <RingDayNumber dose={dose} />
+      </PackRing>
+      {summary}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: spacing.lg } });

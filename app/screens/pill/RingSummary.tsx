@@ -6,6 +6,7 @@ import { PACK_PAGE_SIZE } from '@/components/PackRing';
 import { Touchable } from '@/components/Touchable';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
+import { FIXED_LAYOUT_MAX_FONT_SCALE, typography } from '@/constants/typography';
 import { formatDoseTitle } from '@/lib/pill/doseText';
 import { formatRegimen } from '@/lib/pill/regimen';
 import type { ScheduledDose } from '@/lib/pill/types';
@@ -13,54 +14,58 @@ import type { ScheduledDose } from '@/lib/pill/types';
 import type { DoseDescription } from './describeDose';
 import { useDoseText } from './useDoseText';
 import { useHomeTimeText } from './useHomeTimeText';
+import type { PillCardLayout } from './usePillCardLayout';
 
 /** The ring's center is fixed geometry; Dose Detail has the same text at any size. */
-const MAX_FONT_SCALE = 1.1;
+const INSIDE_RING_TEXT_PROPS = { maxFontSizeMultiplier: 1.1, numberOfLines: 1 };
+const BESIDE_RING_TEXT_PROPS = { maxFontSizeMultiplier: FIXED_LAYOUT_MAX_FONT_SCALE };
 
 interface RingSummaryProps {
   dose: ScheduledDose;
   description: DoseDescription;
-  isCompact: boolean;
+  layout: PillCardLayout;
   onPress: () => void;
 }
 
 export function RingSummary({
   dose,
   description,
-  isCompact,
+  layout,
   onPress,
 }: RingSummaryProps): ReactElement {
   const { pillType, dayCount } = dose.pack;
   const date = useDoseText().formatDate(dose.dueAt);
   const footnote = useHomeTimeText(dose) ?? date;
-  const isPaged = dayCount > PACK_PAGE_SIZE;
+  const isBesideRing = layout === 'compact';
+  const isLarge = layout === 'large';
+  const showsDayCount = dayCount > PACK_PAGE_SIZE && !isBesideRing;
   const title = formatDoseTitle(dose);
-  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE, numberOfLines: 1 };
+  const textProps = isBesideRing ? BESIDE_RING_TEXT_PROPS : INSIDE_RING_TEXT_PROPS;
   const captionProps = { ...textProps, variant: 'caption', color: colors.secondaryText } as const;
 
   return (
     <Touchable
       aria-label={`${title} of ${dayCount}, ${pillType.name}, ${description.text}, ${footnote}`}
       onPress={onPress}
-      style={styles.summary}
+      style={isBesideRing ? styles.besideRing : styles.insideRing}
     >
-      <View style={styles.product}>
-        <AppText {...captionProps} style={styles.name}>
+      <View style={[styles.product, !isBesideRing && styles.productInsideRing]}>
+        <AppText {...captionProps} numberOfLines={1} style={styles.name}>
           {pillType.name}
         </AppText>
         <AppText {...captionProps} style={styles.regimen}>
           {`\u00a0· ${formatRegimen(pillType)}`}
         </AppText>
       </View>
-      <AppText {...textProps} variant={isPaged || isCompact ? 'title' : 'display'}>
+      <AppText {...textProps} variant={isLarge && !showsDayCount ? 'display' : 'title'}>
         {title}
-        {isPaged && (
-          <AppText variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {showsDayCount && (
+          <AppText {...textProps} variant="heading" style={styles.dayCount}>
             {` of ${dayCount}`}
           </AppText>
         )}
       </AppText>
-      <AppText {...textProps} variant={isCompact ? 'body' : 'heading'} color={description.color}>
+      <AppText {...textProps} variant={isLarge ? 'heading' : 'body'} color={description.color}>
         {description.text}
       </AppText>
       <AppText {...captionProps}>{footnote}</AppText>
@@ -69,8 +74,12 @@ export function RingSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: { alignSelf: 'stretch', alignItems: 'center', gap: 1, paddingHorizontal: spacing.xs },
-  product: { flexDirection: 'row', maxWidth: '82%' },
+  insideRing: { alignSelf: 'stretch', alignItems: 'center', gap: 1, paddingHorizontal: spacing.xs },
+  besideRing: { flex: 1, justifyContent: 'center', gap: 1 },
+  product: { flexDirection: 'row' },
+  productInsideRing: { maxWidth: '82%' },
   name: { flexShrink: 1 },
   regimen: { flexShrink: 0 },
+  // Android applies a nested line height to the whole line.
+  dayCount: { lineHeight: typography.title.lineHeight },
 });

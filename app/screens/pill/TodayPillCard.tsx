@@ -17,10 +17,12 @@ import { DoseAction } from './DoseAction';
 import { DoseRing } from './DoseRing';
 import { FirstPillRow } from './FirstPillRow';
 import { PackSetupCard } from './PackSetupCard';
+import { usePillCardLayout } from './usePillCardLayout';
 
 export function TodayPillCard(): ReactElement | null {
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
+  const layout = usePillCardLayout();
   const currentDose = useAppSelector(selectCurrentDose);
   const firstDose = useAppSelector(selectFirstDose);
   const isSetupCardDismissed = useAppSelector(selectIsSetupCardDismissed);
@@ -31,11 +33,16 @@ export function TodayPillCard(): ReactElement | null {
   }
 
   if (firstDose === null) {
-    return isSetupCardDismissed ? null : <PackSetupCard onDismiss={dismissSetupCard} />;
+    return isSetupCardDismissed ? null : (
+      <PackSetupCard isCompact={layout === 'compact'} onDismiss={dismissSetupCard} />
+    );
   }
   return (
-    <SectionCard color={tabColors.pill} style={styles.card}>
-      <DoseRing dose={currentDose ?? firstDose} hasStarted={currentDose !== null} />
+    <SectionCard
+      color={tabColors.pill}
+      style={layout === 'compact' ? styles.compactCard : styles.card}
+    >
+      <DoseRing dose={currentDose ?? firstDose} hasStarted={currentDose !== null} layout={layout} />
       {currentDose ? <DoseAction dose={currentDose} /> : <FirstPillRow dose={firstDose} />}
     </SectionCard>
   );
@@ -43,4 +50,5 @@ export function TodayPillCard(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md + 2, gap: spacing.md + 2 },
+  compactCard: { paddingVertical: spacing.sm + 2, gap: spacing.sm },
 });
