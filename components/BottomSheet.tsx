@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
 import { radius, spacing } from '@/constants/spacing';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -28,7 +29,12 @@ export function BottomSheet({
     <ModalLayer label={title} isVisible={isVisible} onClose={onClose} position="flex-end">
       <View style={styles.sheet}>
         <View style={styles.header}>
-          <AppText role="heading" variant="headingLarge" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="headingLarge"
+            maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconButton icon="close" label="Close" onPress={onClose} />

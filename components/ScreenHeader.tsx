@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -35,7 +36,7 @@ export function ScreenHeader({
         <AppText
           role="heading"
           variant={onBack ? 'headingLarge' : 'title'}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
         >
           {title}
         </AppText>

@@ -32,29 +32,26 @@ export function SectionCard({
   style,
   ...viewProps
 }: SectionCardProps): ReactElement {
+  const isCaption = typeof accessory === 'string';
   const headerContent = (
     <>
       {icon && <Icon name={icon} color={color} />}
-      <AppText
-        role={onHeaderPress ? undefined : 'heading'}
-        variant="heading"
-        color={color}
-        style={styles.title}
-      >
-        {title}
-      </AppText>
-      {typeof accessory === 'string' ? (
+      <View style={styles.titleLine}>
         <AppText
-          variant="caption"
-          color={colors.secondaryText}
-          align="right"
-          style={styles.caption}
+          role={onHeaderPress ? undefined : 'heading'}
+          variant="heading"
+          color={color}
+          style={styles.shrinkable}
         >
-          {accessory}
+          {title}
         </AppText>
-      ) : (
-        accessory
-      )}
+        {isCaption && (
+          <AppText variant="caption" color={colors.secondaryText} style={styles.shrinkable}>
+            {accessory}
+          </AppText>
+        )}
+      </View>
+      {!isCaption && accessory}
     </>
   );
 
@@ -94,6 +91,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
-  caption: { flexShrink: 1 },
+  titleLine: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  shrinkable: { flexShrink: 1 },
 });

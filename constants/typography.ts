@@ -17,5 +17,5 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** Caps the text size inside fixed geometry: the tab bar, the pack ring and calendar cells. */
+/** Caps the text size where it cannot scroll or wrap: pinned titles, the tab bar and grid cells. */
 export const FIXED_LAYOUT_MAX_FONT_SCALE = 1.3;

@@ -43,6 +43,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               variant="caption"
               color={color}
               maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+              numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {route.name}
             </AppText>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { colors } from '@/constants/colors';
@@ -14,17 +14,17 @@ import { selectToday } from '@/store/clock/selectors';
 export function BackupDays({ untilDate }: { untilDate: CalendarDate }): ReactElement {
   const { formatDate } = useFormatters();
   const today = useAppSelector(selectToday);
+  const hasLargeText = useWindowDimensions().fontScale > FIXED_LAYOUT_MAX_FONT_SCALE;
   return (
     <View aria-hidden style={styles.days}>
       {listDates({ startDate: today, endDate: untilDate }).map((date) => {
         const textProps = {
           color: date === today ? colors.textOnFill : colors.text,
-          maxFontSizeMultiplier: FIXED_LAYOUT_MAX_FONT_SCALE,
           numberOfLines: 1,
           adjustsFontSizeToFit: true,
         };
         return (
-          <View key={date} style={styles.cell}>
+          <View key={date} style={[styles.cell, hasLargeText && styles.wideCell]}>
             <View style={[styles.day, date === today && styles.today]}>
               <AppText {...textProps} variant="caption">
                 {formatDate(date, 'weekdayShort')}
@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
   days: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   // At exactly 12.5%, Yoga's float rounding wraps the eighth cell on some screen widths.
   cell: { width: '12.49%', padding: CELL_PADDING },
+  wideCell: { width: '24.99%' },
   day: {
     alignItems: 'center',
     paddingVertical: 6,

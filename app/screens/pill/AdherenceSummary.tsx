@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { PillMarker } from '@/components/PillMarker';
 import { colors } from '@/constants/colors';
 import { radius, SECTION_GAP, spacing } from '@/constants/spacing';
+import { typography } from '@/constants/typography';
 import type { Adherence } from '@/lib/pill/adherence';
 
 /** Also serves as the legend of the blister grid. */
@@ -28,7 +29,7 @@ export function AdherenceSummary({ adherence }: { adherence: Adherence }): React
           </View>
           <AppText variant="headingLarge">
             {count}
-            <AppText variant="caption" color={colors.secondaryText}>
+            <AppText variant="caption" color={colors.secondaryText} style={styles.total}>
               {` of ${totalCount}`}
             </AppText>
           </AppText>
@@ -50,4 +51,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inset,
   },
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // Android applies a nested line height to the whole line.
+  total: { lineHeight: typography.headingLarge.lineHeight },
 });
