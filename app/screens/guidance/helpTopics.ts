@@ -8,6 +8,9 @@ interface HelpTopic {
   paragraphs: string[];
 }
 
+export const FIRST_PACK_BACKUP_TEXT =
+  'Unless your leaflet or clinician says otherwise, use condoms for the first 7 days on a combination pill or Slynd, 9 days on Natazia, and 2 days on other progestin-only pills.';
+
 /** docs/guidance.md lists the sources. No topic has a computed date. */
 export const HELP_TOPICS: HelpTopic[] = [
   {
@@ -26,7 +29,7 @@ export const HELP_TOPICS: HelpTopic[] = [
     color: tabColors.pill,
     paragraphs: [
       'You may not be protected right away, and the same goes for starting again after time off or changing pills.',
-      'Unless your leaflet or clinician says otherwise, use condoms for the first 7 days on a combination pill or Slynd, 9 days on Natazia, and 2 days on other progestin-only pills.',
+      FIRST_PACK_BACKUP_TEXT,
     ],
   },
   {

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -27,6 +28,8 @@ interface PillSearchStepProps {
 export function PillSearchStep({ onSelect, onSkip }: PillSearchStepProps): ReactElement {
   const { locale } = useServices();
   const [query, setQuery] = useState('');
+  // Android draws edge to edge, so the keyboard covers the list instead of resizing it.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const products = searchCatalog(query, locale.regionCode);
 
   return (
@@ -65,8 +68,7 @@ export function PillSearchStep({ onSelect, onSkip }: PillSearchStepProps): React
           renderItem={({ item }) => <ProductRow product={item} onPress={() => onSelect(item)} />}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          automaticallyAdjustKeyboardInsets
-          contentContainerStyle={styles.list}
+          contentContainerStyle={[styles.list, { paddingBottom: keyboardHeight + spacing.lg }]}
           ListHeaderComponent={
             <View style={products.length > 0 ? styles.header : styles.emptyHeader}>
               <ListRow
@@ -99,7 +101,7 @@ export function PillSearchStep({ onSelect, onSkip }: PillSearchStepProps): React
 
 const styles = StyleSheet.create({
   section: { flex: 1, paddingBottom: 0 },
-  list: { gap: SECTION_GAP, paddingBottom: spacing.lg },
+  list: { gap: SECTION_GAP },
   header: { gap: spacing.md },
   emptyHeader: { marginBottom: spacing.lg },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { FIRST_PACK_BACKUP_TEXT } from '@/app/screens/guidance/helpTopics';
 import { RefillSection } from '@/app/screens/pill/RefillSection';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -28,6 +29,12 @@ export function RefillStep({
       subtitle="Step 4 of 4"
       footer={<Button label="Save pack" icon="check" onPress={onContinue} />}
     >
+      <Banner
+        icon="shield-half-full"
+        color={colors.warning}
+        title="New to this pill, or back after time off?"
+        message={FIRST_PACK_BACKUP_TEXT}
+      />
       <RefillSection settings={draft} minimumPacksOnHand={1} onChange={onChange} />
       <SectionCard color={tabColors.pill} icon="clipboard-check-outline" title="Your plan">
         <RowGroup>
@@ -39,12 +46,6 @@ export function RefillStep({
           />
         </RowGroup>
       </SectionCard>
-      <Banner
-        icon="shield-half-full"
-        color={colors.warning}
-        title="New to this pill, or back after time off?"
-        message="You may need condoms for the first days. Check your leaflet or ask a pharmacist."
-      />
     </Screen>
   );
 }
