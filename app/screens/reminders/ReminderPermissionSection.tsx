@@ -67,8 +67,7 @@ export function ReminderPermissionSection(): ReactElement {
   return (
     <SectionCard color={colors.primary} icon="bell-ring-outline" title="Notifications">
       <AppText color={colors.secondaryText}>
-        Daypearl uses notifications to remind you and to warn you about a missed pill. They never
-        name your brand or mention birth control.
+        These remind you and warn you about a missed pill. They never mention birth control.
       </AppText>
       <PermissionStep />
     </SectionCard>
