@@ -47,6 +47,11 @@ module.exports = defineConfig([
     ignores: [...TEST_FILES, '**/*.spec.ts'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      // React Navigation's global route type is an interface that only extends another.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
       'import/no-restricted-paths': [
