@@ -181,6 +181,14 @@ describe('the break', () => {
     expect(getSummary(pillData, '2027-02-24T09:00Z').backupUntil).toBe(getDayDate(31));
   });
 
+  test('that can only be skipped from tomorrow counts the shorter backup from tomorrow', () => {
+    const pillData = buildTakenThrough(23, { pillType: SLYND, reminderTimes: ['08:00'] });
+
+    const { backup } = getMissedPillAdvice(pillData, Date.parse('2027-02-25T12:00Z'), 'UTC');
+
+    expect(backup.untilDateIfSkipped).toBe('2027-03-05');
+  });
+
   test('keeps the extended backup into the next pack', () => {
     const pillData = markDoses(resumeOnDay19({}), '2027-02-19', getDayDate(35));
 

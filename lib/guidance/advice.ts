@@ -65,6 +65,7 @@ function findDoseToTake({ lastDose }: Episode, context: AdviceContext): Schedule
   const canCatchUp =
     getRules(lastDose, context.table).allowsCatchUp &&
     laterTakenDoses.length === 1 &&
+    laterTakenDoses[0]?.pack.pillType.id === lastDose.pack.pillType.id &&
     context.now <= lastDose.missedAt + DAY_MS;
   return laterTakenDoses.length === 0 || canCatchUp ? lastDose : null;
 }

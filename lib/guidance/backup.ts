@@ -52,10 +52,20 @@ function getDoseBackupDays(
 
 function getEpisodeBackupDays(episode: Episode, context: AdviceContext): number {
   const missedCount = episode.doses.length + episode.earlierUntakenDoses.length;
-  return Math.max(
+  const days = Math.max(
     episode.isLateStart ? context.table.afterBreakBackupDays : 0,
     ...episode.doses.map((dose) => getDoseBackupDays(dose, missedCount, context)),
   );
+
+  // When the user changes pill the day after a miss or during its backup, the stricter rules apply.
+  const { date } = episode.lastDose;
+  const endDate = addDays(date, days + 1);
+  const laterPillDays = context.doses
+    .filter((dose) => dose.isActive && dose.date > date && dose.date <= endDate)
+    .map((dose) => getRules(dose, context.table))
+    .filter((rules) => days > 0 || missedCount >= rules.backupFromMissedCount)
+    .map((rules) => rules.backupDays);
+  return Math.max(days, ...laterPillDays);
 }
 
 /** Returns when the episode's last pill, or any later active pill, was first taken. */
@@ -109,16 +119,23 @@ export function getBackup(
   const breakDose = findNextBreakDose(episode, context);
   if (breakDose === undefined || breakDose.date > baseUntilDate) return backup;
 
-  const getUntilDate = (nextStartDate: CalendarDate): CalendarDate =>
+  const getUntilDate = (packStartDate: CalendarDate): CalendarDate =>
     getLatestDate(
       baseUntilDate,
-      addDays(nextStartDate, Math.max(days, context.table.afterBreakBackupDays)),
+      addDays(packStartDate, Math.max(days, context.table.afterBreakBackupDays)),
     );
   const today = getLocalDate(context.now, context.timeZone);
+  const nextStartDate = addDays(breakDose.pack.lastDate, 1);
+  // A break day past its threshold cannot become a pack's first day, which would be missed at once.
+  const earliestStartDate =
+    context.doses.find(
+      (dose) => dose.date >= getLatestDate(breakDose.date, today) && dose.missedAt > context.now,
+    )?.date ?? nextStartDate;
   return {
     ...backup,
-    untilDate: getUntilDate(addDays(breakDose.pack.lastDate, 1)),
+    untilDate: getUntilDate(nextStartDate),
     includesBreak: true,
-    untilDateIfSkipped: breakDose.date < today ? getUntilDate(today) : baseUntilDate,
+    untilDateIfSkipped:
+      earliestStartDate > breakDose.date ? getUntilDate(earliestStartDate) : baseUntilDate,
   };
 }

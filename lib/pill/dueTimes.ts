@@ -19,6 +19,12 @@ export interface DueTime {
   displacedAt: number | null;
 }
 
+export type Target = Pick<ScheduleSegment, 'reminderTime' | 'timeZone'>;
+
+export function isSameTarget(first: Target, second: Target): boolean {
+  return first.reminderTime === second.reminderTime && first.timeZone === second.timeZone;
+}
+
 export function getSegment(segments: ScheduleSegment[], dayIndex: number): ScheduleSegment {
   const segment =
     segments.findLast(({ firstDayIndex }) => firstDayIndex <= dayIndex) ?? segments[0];

@@ -3,7 +3,7 @@ import { getInstant, getLocalDate, toTimestamp } from '@/lib/dates/timeZone';
 import type { PackFields, ScheduleSegment } from '@/lib/records/types';
 
 import { NEARBY_DAY_COUNT } from './currentDose';
-import { getLatestSegment, listDueTimes } from './dueTimes';
+import { getLatestSegment, isSameTarget, listDueTimes, type Target } from './dueTimes';
 import { planProjectedPackWrites } from './projectedPackWrites';
 import { getLastDueAt } from './projectNextPack';
 import { sortReminderTimes } from './reminderTimes';
@@ -17,12 +17,6 @@ export interface ScheduleChange {
   scheduleTimeZone?: string;
   /** Present for an edit. */
   reminderTimes?: ClockTime[];
-}
-
-type Target = Pick<ScheduleSegment, 'reminderTime' | 'timeZone'>;
-
-function isSameTarget(first: Target, second: Target): boolean {
-  return first.reminderTime === second.reminderTime && first.timeZone === second.timeZone;
 }
 
 /** The segment starts at the first unmarked dose whose old and new times are both after `now`. */

@@ -9,8 +9,8 @@ export const PROTOCOL_VERSION = 1;
 export const LOG_HEADER_BYTES = 3;
 export const LOG_RECORD_BYTES = 5;
 export const MAX_LOG_RECORDS = 100;
-export const OPCODES = { setClock: 1, acknowledge: 2, unpair: 3 } as const;
 
+const OPCODES = { setClock: 1, acknowledge: 2, unpair: 3 } as const;
 const MAX_BATTERY_PCT = 100;
 /** A time outside this range comes from an unset clock or from erased flash memory. */
 const MIN_OPENED_AT = Date.UTC(2025, 0, 1);

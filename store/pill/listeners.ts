@@ -10,7 +10,7 @@ import { pullCompleted } from '@/store/sync/syncSlice';
 import type { AppStartListening, RootState } from '@/store/types';
 
 import { recordBackupAdvice, refreshGuidanceTable } from './guidanceThunks';
-import { recordTimeZoneChange } from './scheduleThunks';
+import { recordTimeZoneChange, repairMergedSchedule } from './scheduleThunks';
 
 function hasUserData(state: RootState): boolean {
   return selectStorageStatus(state) === 'ready' && selectUser(state) !== null;
@@ -21,6 +21,13 @@ export function registerPillListeners(startListening: AppStartListening): void {
     matcher: isAnyOf(storeRehydrated, signedIn, clockUpdated),
     effect(_action, { dispatch, getState }) {
       if (hasUserData(getState())) dispatch(recordTimeZoneChange());
+    },
+  });
+
+  startListening({
+    actionCreator: pullCompleted,
+    effect(_action, { dispatch, getState }) {
+      if (hasUserData(getState())) dispatch(repairMergedSchedule());
     },
   });
 

@@ -121,6 +121,28 @@ describe('setUpPack over an existing pack', () => {
     expect(getDose(device, '2027-02-10').dueAt).toBe(Date.parse('2027-02-10T09:00Z'));
   });
 
+  describe('with a time that has already passed today', () => {
+    const settings = { ...SETTINGS, pillType: PROGESTIN_ONLY_PILL, reminderTimes: ['08:00'] };
+
+    test('keeps today’s pending dueAt and moves tomorrow’s', async () => {
+      const device = await createDeviceWithPack('2027-02-10T15:00Z');
+
+      device.dispatch(setUpPack(settings, 'local'));
+
+      expect(getDose(device, '2027-02-10').dueAt).toBe(Date.parse('2027-02-10T21:00Z'));
+      expect(getDose(device, '2027-02-11').dueAt).toBe(Date.parse('2027-02-11T08:00Z'));
+    });
+
+    test('does not turn a pill taken on time into a miss', async () => {
+      const device = await createDeviceWithPack('2027-02-10T21:00Z');
+      device.dispatch(markDoseTaken(TEST_PACK_ID, 9));
+
+      device.dispatch(setUpPack(settings, 'local'));
+
+      expect(selectMissedPillAdvice(device.getState())).toBeNull();
+    });
+  });
+
   test('replaces an unmarked first pack of the same pill, leaving no false miss', async () => {
     const device = await createDeviceWithPack('2027-02-10T12:00Z', { trackingStartDate: null });
 

@@ -13,6 +13,7 @@ import { planProjectedPackWrites } from '@/lib/pill/projectedPackWrites';
 import { getSavedPacks } from '@/lib/pill/savedPacks';
 import { findDoseOnDate, listPackDoses } from '@/lib/pill/scheduledDoses';
 import { findPackById, getLatestPack } from '@/lib/pill/scheduledPacks';
+import { findSegmentToKeep } from '@/lib/pill/segmentToKeep';
 import type { PackWrite, PillData, ScheduledDose } from '@/lib/pill/types';
 import type { PackFields, TravelMode } from '@/lib/records/types';
 import { savePack, saveProfile } from '@/store/records/thunks';
@@ -22,6 +23,7 @@ import { applyPackWrites } from './applyPackWrites';
 import { markDoseTaken } from './doseThunks';
 import { packSetUp } from './pillSlice';
 import { readPillContext } from './readPillContext';
+import { applyScheduleChange } from './scheduleThunks';
 import { selectHomeTimeZone, selectPillData, selectScheduleTimeZone } from './selectors';
 
 export type NewPackSettings = Omit<PackSettings, 'scheduleTimeZone'>;
@@ -55,8 +57,13 @@ function startPack(settings: NewPackSettings): AppThunk {
     const { pillData, now, timeZone } = dispatch(readPillContext());
     const scheduleTimeZone = selectScheduleTimeZone(getState());
     const fields = createPack({ ...settings, scheduleTimeZone }, now, timeZone);
-    const writes = planStartWrites(pillData, createUuid(), fields);
+    const keptSegment = findSegmentToKeep(pillData, fields, now, timeZone);
+    const scheduleSegments = keptSegment ? [keptSegment] : fields.scheduleSegments;
+    const writes = planStartWrites(pillData, createUuid(), { ...fields, scheduleSegments });
     dispatch(replacePackDays(pillData, writes, fields.startDate));
+    if (keptSegment !== null) {
+      dispatch(applyScheduleChange({ reminderTimes: fields.reminderTimes, scheduleTimeZone }));
+    }
   };
 }
 

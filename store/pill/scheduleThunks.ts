@@ -1,29 +1,41 @@
 import type { ClockTime } from '@/lib/dates/calendarDate';
-import { planRescheduleWrites } from '@/lib/pill/rescheduleWrites';
+import { planRescheduleWrites, type ScheduleChange } from '@/lib/pill/rescheduleWrites';
+import { findUnappliedScheduleChange } from '@/lib/pill/unappliedScheduleChange';
 import type { TravelMode } from '@/lib/records/types';
 import { selectTimeZone } from '@/store/clock/selectors';
+import { refreshClock } from '@/store/clock/thunks';
 import { saveProfile } from '@/store/records/thunks';
 import type { AppThunk } from '@/store/types';
 
 import { applyPackWrites } from './applyPackWrites';
 import { timeZoneObserved } from './pillSlice';
 import { readPillContext } from './readPillContext';
-import { selectScheduleTimeZone, selectTravelMode } from './selectors';
+import { selectPillData, selectScheduleTimeZone, selectTravelMode } from './selectors';
+
+export function applyScheduleChange(change: ScheduleChange): AppThunk {
+  return (dispatch) => {
+    const { pillData, now, timeZone } = dispatch(readPillContext());
+    dispatch(applyPackWrites(planRescheduleWrites(pillData, change, now, timeZone)));
+  };
+}
 
 /** Moves the doses still ahead to this device's schedule zone. */
 export function rescheduleDoses(): AppThunk {
   return (dispatch, getState) => {
-    const { pillData, now, timeZone } = dispatch(readPillContext());
-    const change = { scheduleTimeZone: selectScheduleTimeZone(getState()) };
-    dispatch(applyPackWrites(planRescheduleWrites(pillData, change, now, timeZone)));
+    dispatch(refreshClock());
+    dispatch(applyScheduleChange({ scheduleTimeZone: selectScheduleTimeZone(getState()) }));
   };
 }
 
 /** `reminderTimes` are on the clock that the schedule already follows. */
 export function changeReminderTimes(reminderTimes: ClockTime[]): AppThunk {
-  return (dispatch) => {
-    const { pillData, now, timeZone } = dispatch(readPillContext());
-    dispatch(applyPackWrites(planRescheduleWrites(pillData, { reminderTimes }, now, timeZone)));
+  return applyScheduleChange({ reminderTimes });
+}
+
+export function repairMergedSchedule(): AppThunk {
+  return (dispatch, getState) => {
+    const change = findUnappliedScheduleChange(selectPillData(getState()));
+    if (change !== null) dispatch(applyScheduleChange(change));
   };
 }
 
