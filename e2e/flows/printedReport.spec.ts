@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { createHistory } from '@/dev/demo/createHistory';
 import { buildHistoryPillData, buildJournalData } from '@/dev/testing/buildJournalData';
+import { buildPillType, NATAZIA, SLYND } from '@/dev/testing/buildPack';
 import { createFormatters } from '@/lib/format/createFormatters';
 import { resolveRange } from '@/lib/journal/rangeSelection';
 import { buildReport } from '@/lib/report/buildReport';
@@ -20,7 +21,7 @@ const NOTES = [
   Array.from({ length: 90 }, (_, index) => `Line ${index + 1}`).join('\n'),
 ];
 
-async function openReport(page, regionCode, dayCount) {
+async function openReport(page, regionCode, dayCount, earlierPillTypes = []) {
   const clock = { now: DEFAULT_NOW, timeZone: DEFAULT_TIME_ZONE };
   const history = createHistory({ ...clock, dayCount: 183 });
   const firstNoteIndex = history.entries.length - NOTES.length;
@@ -28,7 +29,12 @@ async function openReport(page, regionCode, dayCount) {
     ...entry,
     note: NOTES[index - firstNoteIndex] ?? entry.note,
   }));
-  const data = buildJournalData({ ...clock, entries, pillData: buildHistoryPillData(history) });
+  const packs = history.packs.map((pack, index) => ({
+    ...pack,
+    pillType: earlierPillTypes[index] ?? pack.pillType,
+  }));
+  const pillData = buildHistoryPillData({ ...history, packs });
+  const data = buildJournalData({ ...clock, entries, pillData });
   const range = resolveRange({ kind: 'recent', dayCount }, data.today, null);
   const formatters = createFormatters({ regionCode, uses24HourClock: false, firstWeekday: 0 });
   const report = buildReport(data, { range, includesNotes: true, includesSex: false }, formatters);
@@ -56,6 +62,12 @@ for (const [regionCode, dayCount] of [
     await expect(page.locator('.summary').last()).toBeInViewport({ ratio: 1 });
   });
 }
+
+test('a summary with four pill types fits the first page', async ({ page }) => {
+  await openReport(page, 'US', 180, [buildPillType(), buildPillType(), SLYND, NATAZIA]);
+
+  await expect(page.locator('.summary').last()).toBeInViewport({ ratio: 1 });
+});
 
 test('notes print as typed', async ({ page }) => {
   await openReport(page, 'GB', 30);

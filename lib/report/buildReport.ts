@@ -64,7 +64,7 @@ export function buildReport(
     fileName: `Daypearl-report-${range.startDate}-to-${range.endDate}`,
     sections: [
       summarizeCycles(data, entries, range, formatters),
-      ...summarizePill(data, doses, formatters),
+      summarizePill(data, doses, formatters),
       summarizeSymptoms(symptomCounts, entries.length),
       summarizeMood(entries),
     ],

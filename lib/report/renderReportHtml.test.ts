@@ -35,3 +35,9 @@ test('the chart of a one-day range has finite coordinates', () => {
 
   expect(renderReportHtml(buildTestReport({ entries }, { range }))).not.toMatch(/NaN|Infinity/);
 });
+
+test('the daily log of a user on no pill has no Pill column', () => {
+  const entries = [buildEntry('2027-02-01', { flow: 'light' })];
+
+  expect(renderReportHtml(buildTestReport({ entries }))).not.toContain('Pill</th>');
+});

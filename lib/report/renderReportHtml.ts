@@ -12,7 +12,8 @@ function renderFootnote(text: string): string {
 
 function renderSection({ title, facts, footnote }: ReportSection): string {
   const rows = facts.map(
-    ({ label, value }) => `<tr><th>${escapeHtml(label)}</th><td>${escapeHtml(value)}</td></tr>`,
+    ({ label, value, detail = '' }) =>
+      `<tr><th>${escapeHtml(label)}</th><td>${escapeHtml(value)}${renderFootnote(detail)}</td></tr>`,
   );
   return `<section class="summary facts">
 <h2>${escapeHtml(title)}</h2><div><table>${rows.join('')}</table>${renderFootnote(footnote)}</div>
@@ -30,25 +31,30 @@ function renderTimeline(timeline: Timeline): string {
 </section>`;
 }
 
-function renderDay({ date, flow, dose, facts }: ReportDay): string {
+function renderDay({ date, flow, dose, facts }: ReportDay, hasPillColumn: boolean): string {
   const doseCell =
     dose === null ? '' : `<p class="dose ${dose.status}">${escapeHtml(dose.text)}</p>`;
   const factLines = facts.map(
     ({ label, value }) =>
       `<p class="fact"><span>${escapeHtml(label)}</span>${escapeHtml(value)}</p>`,
   );
-  const cells = [escapeHtml(flow), doseCell, factLines.join('')].map((cell) => `<td>${cell}</td>`);
-  return `<tr><th>${escapeHtml(date)}</th>${cells.join('')}</tr>`;
+  const cells = [escapeHtml(flow), ...(hasPillColumn ? [doseCell] : []), factLines.join('')];
+  return `<tr><th>${escapeHtml(date)}</th><td>${cells.join('</td><td>')}</td></tr>`;
 }
 
 function renderDailyLog(days: ReportDay[]): string {
   if (days.length === 0) return '';
+  const hasPillColumn = days.some((day) => day.dose !== null);
   return `<section class="log">
 <h2>Daily log</h2>
 <table>
-<colgroup><col width="14%"><col width="13%"><col width="20%"><col></colgroup>
-<thead><tr><th>Date</th><th>Flow</th><th>Pill</th><th>Logged</th></tr></thead>
-<tbody>${days.map(renderDay).join('\n')}</tbody>
+<thead><tr>
+<th width="14%">Date</th>
+<th width="13%">Flow</th>
+${hasPillColumn ? '<th width="20%">Pill</th>' : ''}
+<th>Logged</th>
+</tr></thead>
+<tbody>${days.map((day) => renderDay(day, hasPillColumn)).join('\n')}</tbody>
 </table>
 </section>`;
 }

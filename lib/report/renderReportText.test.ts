@@ -25,11 +25,9 @@ Cycle and bleeding
   Bleeding: 1 of 1 logged day (1 heavy)
 
 Pill
-  Type: Sprintec (combination, 21/7)
-  On time: 9 of 9 active pills
-  Late: 0 of 9 active pills
-  Missed: 0 of 9 active pills
-  Tracked Feb 1, 2027 to Feb 9, 2027. Late is over 2 hours after the due time; missed is not marked as taken within 24 hours.
+  Sprintec: 9 on time, 0 late, 0 missed, of 9 active pills
+    Combination, 21/7 · Feb 1, 2027 to Feb 9, 2027 · missed after 24 hours
+  Late is over 2 hours after the due time. A pill that was not marked as taken counts as missed.
 
 Top symptoms
   Migraine: 1 of 1 logged day (1 moderate)

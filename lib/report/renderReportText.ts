@@ -1,8 +1,9 @@
 import type { Report, ReportDay, ReportFact, ReportSection } from './types';
 
 /** Later lines of a value are indented, so that a note cannot be read as another day or field. */
-function renderFact({ label, value }: ReportFact): string {
-  return `  ${label}: ${value.replace(/\r\n?|\n/g, '\n    ')}`;
+function renderFact({ label, value, detail }: ReportFact): string {
+  const text = detail === undefined ? value : `${value}\n${detail}`;
+  return `  ${label}: ${text.replace(/\r\n?|\n/g, '\n    ')}`;
 }
 
 function renderSection({ title, facts, footnote }: ReportSection): string {

@@ -28,7 +28,7 @@ body {
 }
 header { padding-bottom: 7pt; border-bottom: 1.5pt solid ${accent}; }
 h1 { margin: 0; color: ${accent}; font-size: 19pt; line-height: 1.2; }
-h2 { margin: 0 0 3pt; color: ${accent}; font-size: 11pt; page-break-after: avoid; }
+h2 { margin: 0 0 3pt; color: ${accent}; font-size: 11pt; }
 p { margin: 0; }
 svg { display: block; width: 100%; height: auto; }
 table { width: 100%; border-spacing: 0; table-layout: fixed; }
@@ -36,12 +36,14 @@ th, td { padding: 0; text-align: left; vertical-align: top; }
 tr, .summary { page-break-inside: avoid; }
 .range { margin: 1pt 0 2pt; font-size: 12pt; font-weight: 600; }
 .footnote { margin-top: 2pt; color: ${mutedInk}; font-size: 8pt; }
-.summary { padding: 8pt 0; }
+.summary { padding: 7pt 0; }
 .facts { display: flex; border-bottom: 0.5pt solid ${rule}; }
 .facts h2 { flex: none; width: 22%; padding-right: 6pt; line-height: 13.5pt; }
 .facts div { flex: 1; min-width: 0; }
 .facts th { width: 27%; padding-right: 6pt; font-weight: 600; }
+.facts td .footnote { margin: 0 0 2pt; }
 .log { page-break-before: always; }
+.log h2 { page-break-after: avoid; }
 .log table { font-size: 9pt; }
 .log th, .log td { padding: 3.5pt 8pt 3.5pt 0; border-bottom: 0.5pt solid ${rule}; }
 .log thead th { border-bottom: 1pt solid ${ink}; }

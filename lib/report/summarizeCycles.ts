@@ -42,22 +42,24 @@ function listLengthFacts(cycles: CycleHistoryItem[]): ReportFact[] {
 
 function listBleedingFacts(entries: Entry[]): ReportFact[] {
   const countFlow = (flow: Flow): number => entries.filter((entry) => entry.flow === flow).length;
-  const formatShare = (dayCount: number): string =>
+  const formatProportion = (dayCount: number): string =>
     `${formatNumber(dayCount)} of ${formatCount(entries.length, 'logged day')}`;
 
   const breakdown = (['heavy', 'medium', 'light'] as const)
     .filter((flow) => countFlow(flow) > 0)
     .map((flow) => `${formatNumber(countFlow(flow))} ${flow}`)
     .join(', ');
-  const bleedingShare = formatShare(entries.filter((entry) => isBleeding(entry.flow)).length);
+  const bleedingProportion = formatProportion(
+    entries.filter((entry) => isBleeding(entry.flow)).length,
+  );
   const spottingDayCount = countFlow('spotting');
   return [
     {
       label: 'Bleeding',
-      value: breakdown === '' ? 'None logged' : `${bleedingShare} (${breakdown})`,
+      value: breakdown === '' ? 'None logged' : `${bleedingProportion} (${breakdown})`,
     },
     ...(spottingDayCount > 0
-      ? [{ label: FLOW_OPTIONS.spotting.label, value: formatShare(spottingDayCount) }]
+      ? [{ label: FLOW_OPTIONS.spotting.label, value: formatProportion(spottingDayCount) }]
       : []),
   ];
 }

@@ -11,6 +11,8 @@ export interface ReportOptions {
 export interface ReportFact {
   label: string;
   value: string;
+  /** A second, smaller line. */
+  detail?: string;
 }
 
 export interface ReportSection {
