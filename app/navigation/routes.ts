@@ -2,7 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { TabName } from '@/constants/tabs';
-import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
+import type { CalendarDate } from '@/lib/dates/calendarDate';
+import type { RangeSelection } from '@/lib/journal/rangeSelection';
 
 export type TabParamList = Record<TabName, undefined>;
 
@@ -37,7 +38,7 @@ export type RootStackParamList = {
   ReminderDiagnostics: undefined;
   HomeTimeZone: undefined;
   SyncStatus: undefined;
-  ExportReport: { range?: DateRange } | undefined;
+  ExportReport: { rangeSelection: RangeSelection } | undefined;
   DownloadData: undefined;
   Privacy: undefined;
   About: undefined;

@@ -22,12 +22,12 @@ export function describePatternHint(
   return `${getSymptomNoun(hint.code)} ${describeDate(hint.date, today, formatters)}`;
 }
 
-/** "Logged on days 14 to 15 in 3 of your last 3 cycles". */
+/** "Logged on days 14 to 15, in 3 of your last 3 cycles". */
 export function describePatternEvidence(hint: PatternHint): string {
   const { firstCycleDay, lastCycleDay, matchingCycleCount, comparedCycleCount } = hint;
   const days =
     firstCycleDay === lastCycleDay
       ? `day ${firstCycleDay}`
       : `days ${firstCycleDay} to ${lastCycleDay}`;
-  return `Logged on ${days} in ${matchingCycleCount} of your last ${comparedCycleCount} cycles`;
+  return `Logged on ${days}, in ${matchingCycleCount} of your last ${comparedCycleCount} cycles`;
 }

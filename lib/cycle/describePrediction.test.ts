@@ -19,6 +19,12 @@ test.each([
   expect(describePrediction(buildInput(today), formatters).title).toBe(expectedTitle);
 });
 
+test('leaves out the part of the range that has passed', () => {
+  expect(describePrediction(buildInput('2027-05-09'), formatters).message).toBe(
+    'Estimate · Any day until May 12',
+  );
+});
+
 test('says that the date has passed, with the days since the last period', () => {
   expect(describePrediction(buildInput('2027-05-11'), formatters)).toEqual({
     title: '29 days since your last period began',

@@ -33,11 +33,15 @@ function describeNextPeriod(
       message: `The estimated date, ${formatShortDate(startDate, today, formatters)}, has passed`,
     };
   }
+  const dates =
+    startRange.startDate < today
+      ? `Any day until ${formatters.formatDate(startRange.endDate, 'short')}`
+      : formatters.formatDateRange(startRange);
   const basis =
     prediction.countedCycleCount < MIN_CYCLE_COUNT ? ` · Assumes a ${cycleLength}-day cycle` : '';
   return {
     title: describeCountdown(today, startDate),
-    message: `Estimate · ${formatters.formatDateRange(startRange)}${basis}`,
+    message: `Estimate · ${dates}${basis}`,
   };
 }
 

@@ -2,10 +2,10 @@ import Papa from 'papaparse';
 
 import type { Entry } from '@/lib/records/types';
 import { getSymptomLabel } from '@/lib/symptoms/catalog';
+import { formatSymptom } from '@/lib/symptoms/entrySymptoms';
 
 import {
   ACTIVITY_LABELS,
-  formatConditionSymptom,
   FORMULA_PATTERN,
   getFlowLabel,
   JOURNAL_CSV_COLUMNS,
@@ -21,7 +21,7 @@ function formatEntry(entry: Entry): Record<JournalCsvColumn, string> {
     flow: entry.flow ? getFlowLabel(entry.flow) : '',
     moods: entry.moods.map(getSymptomLabel).join(LIST_SEPARATOR),
     body: entry.body.map(getSymptomLabel).join(LIST_SEPARATOR),
-    conditionSymptoms: entry.conditionSymptoms.map(formatConditionSymptom).join(LIST_SEPARATOR),
+    conditionSymptoms: entry.conditionSymptoms.map(formatSymptom).join(LIST_SEPARATOR),
     activity: entry.sex?.activity ? ACTIVITY_LABELS[entry.sex.activity] : '',
     libido: entry.sex?.libido ? LIBIDO_LABELS[entry.sex.libido] : '',
     note: entry.note,

@@ -1,6 +1,5 @@
-import { FLOW_OPTIONS, INTENSITY_LABELS } from '@/constants/entryOptions';
-import type { ConditionSymptom, Flow, Intensity, SexActivity } from '@/lib/records/types';
-import { getSymptomLabel } from '@/lib/symptoms/catalog';
+import { FLOW_OPTIONS } from '@/constants/entryOptions';
+import type { Flow, Intensity, SexActivity } from '@/lib/records/types';
 
 // The journal CSV's vocabulary, which its writer and its reader share.
 
@@ -37,9 +36,4 @@ export function unescapeFormula(text: string): string {
 
 export function getFlowLabel(flow: Flow): string {
   return FLOW_OPTIONS[flow].shortLabel ?? FLOW_OPTIONS[flow].label;
-}
-
-/** For example, "Migraine (severe)". */
-export function formatConditionSymptom({ code, intensity }: ConditionSymptom): string {
-  return `${getSymptomLabel(code)} (${INTENSITY_LABELS[intensity].toLowerCase()})`;
 }

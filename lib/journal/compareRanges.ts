@@ -40,16 +40,16 @@ function listChanges(entries: Entry[], previousEntries: Entry[]): DayCountChange
   const counts = countDaysByLabel(entries);
   const previousCounts = countDaysByLabel(previousEntries);
 
-  function getShareDifference({ dayCount, previousDayCount }: DayCountChange): number {
+  function getProportionDifference({ dayCount, previousDayCount }: DayCountChange): number {
     return dayCount / entries.length - previousDayCount / previousEntries.length;
   }
 
-  // A count that moved against its share of the logged days only reflects more or less logging.
+  // A count that moved against its proportion of the logged days only reflects more or less logging.
   function isReportableChange(change: DayCountChange): boolean {
     const difference = change.dayCount - change.previousDayCount;
     return (
       Math.abs(difference) >= MIN_DAY_COUNT_DIFFERENCE &&
-      Math.sign(difference) === Math.sign(getShareDifference(change))
+      Math.sign(difference) === Math.sign(getProportionDifference(change))
     );
   }
 
@@ -60,7 +60,7 @@ function listChanges(entries: Entry[], previousEntries: Entry[]): DayCountChange
       previousDayCount: previousCounts.get(label) ?? 0,
     }))
     .filter(isReportableChange)
-    .sort((a, b) => Math.abs(getShareDifference(b)) - Math.abs(getShareDifference(a)))
+    .sort((a, b) => Math.abs(getProportionDifference(b)) - Math.abs(getProportionDifference(a)))
     .slice(0, MAX_CHANGE_COUNT);
 }
 

@@ -1,12 +1,7 @@
-import {
-  FLOW_OPTIONS,
-  INTENSITY_LABELS,
-  LIBIDO_OPTIONS,
-  SEX_ACTIVITY_OPTIONS,
-} from '@/constants/entryOptions';
+import { FLOW_OPTIONS, LIBIDO_OPTIONS, SEX_ACTIVITY_OPTIONS } from '@/constants/entryOptions';
 import type { EntryFields, SexLog } from '@/lib/records/types';
 import { getSymptomLabel } from '@/lib/symptoms/catalog';
-import { listEntrySymptoms, type LoggedSymptom } from '@/lib/symptoms/entrySymptoms';
+import { formatSymptom, listEntrySymptoms } from '@/lib/symptoms/entrySymptoms';
 
 /** One phrase for each part of an entry. A part that is not logged is an empty string. */
 export interface EntryDescription {
@@ -19,11 +14,6 @@ export interface EntryDescription {
 /** `joinLabels(['Happy', 'Calm'])` is "Happy, calm". */
 function joinLabels(labels: string[]): string {
   return labels.map((label, index) => (index === 0 ? label : label.toLowerCase())).join(', ');
-}
-
-function formatSymptom({ code, intensity }: LoggedSymptom): string {
-  const label = getSymptomLabel(code);
-  return intensity === null ? label : `${label} (${INTENSITY_LABELS[intensity].toLowerCase()})`;
 }
 
 function listSexLabels({ activity, libido }: SexLog): string[] {

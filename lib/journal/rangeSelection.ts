@@ -40,14 +40,6 @@ export function resolveRange(
   }
 }
 
-/** Returns the `recent` preset that resolves to `range`, or else a custom selection. */
-export function toRangeSelection(range: DateRange, today: CalendarDate): RangeSelection {
-  const preset = RANGE_PRESETS.find(
-    (selection) => selection.kind === 'recent' && selection.dayCount === getDayCount(range),
-  );
-  return preset !== undefined && range.endDate === today ? preset : { kind: 'custom', range };
-}
-
 export function getDayCount({ startDate, endDate }: DateRange): number {
   return getDaysBetween(startDate, endDate) + 1;
 }

@@ -1,4 +1,7 @@
+import { INTENSITY_LABELS } from '@/constants/entryOptions';
 import type { EntryFields, Intensity } from '@/lib/records/types';
+
+import { getSymptomLabel } from './catalog';
 
 // A code can be stored in `body` (without an intensity), in `conditionSymptoms` (with one), or in
 // both, because the two fields sync separately. It is one symptom wherever it is stored.
@@ -22,4 +25,10 @@ export function listEntrySymptoms({ body, conditionSymptoms }: SymptomFields): L
 export function findEntrySymptom(fields: SymptomFields, code: string): LoggedSymptom | undefined {
   const ratedSymptom = fields.conditionSymptoms.find((symptom) => symptom.code === code);
   return ratedSymptom ?? (fields.body.includes(code) ? { code, intensity: null } : undefined);
+}
+
+/** For example, "Migraine (severe)". */
+export function formatSymptom({ code, intensity }: LoggedSymptom): string {
+  const label = getSymptomLabel(code);
+  return intensity === null ? label : `${label} (${INTENSITY_LABELS[intensity].toLowerCase()})`;
 }

@@ -40,7 +40,11 @@ export function DayCell({
       onPress={() => onPress(day)}
       style={styles.cell}
     >
-      <View style={[styles.circle, cycleMarker && cycleMarkerStyles[cycleMarker]]}>
+      {/* Android draws a flattened view without its radius once it gains a background. */}
+      <View
+        collapsable={false}
+        style={[styles.circle, cycleMarker && cycleMarkerStyles[cycleMarker]]}
+      >
         <AppText
           variant={isToday ? 'bodyStrong' : 'body'}
           color={cycleMarker ? NUMBER_COLORS[cycleMarker] : plainColor}

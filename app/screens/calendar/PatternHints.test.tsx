@@ -22,7 +22,7 @@ function renderWithPattern(cycleDay, fields) {
 test('Today shows a hint three days ahead, with its evidence and a self-care idea', async () => {
   await renderWithPattern(13, { body: ['headache'] });
   expect(screen.getByText('Headache around Saturday')).toBeOnTheScreen();
-  expect(screen.getByText(/day 13 in 3 of your last 3 cycles/)).toBeOnTheScreen();
+  expect(screen.getByText(/day 13, in 3 of your last 3 cycles/)).toBeOnTheScreen();
   expect(screen.getByText(/Keep meals, water and sleep regular/)).toBeOnTheScreen();
 });
 

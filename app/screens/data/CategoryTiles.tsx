@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -9,11 +9,16 @@ import { radius, spacing } from '@/constants/spacing';
 import { formatCount } from '@/lib/format/text';
 import type { ImportPreview } from '@/lib/import/createImportPreview';
 
+/** At the default text size, two tiles share a row on every phone. */
+const MIN_TILE_WIDTH = 135;
+
 export function CategoryTiles({ categories }: Pick<ImportPreview, 'categories'>): ReactElement {
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+
   return (
     <View style={styles.grid}>
       {categories.map(({ category, dayCount }) => (
-        <View key={category} accessible style={styles.tile}>
+        <View key={category} accessible style={[styles.tile, { flexBasis }]}>
           <Icon name={ENTRY_CATEGORIES[category].icon} size={22} color={categoryColors[category]} />
           <View style={styles.texts}>
             <AppText variant="caption" color={colors.secondaryText}>
@@ -30,7 +35,6 @@ export function CategoryTiles({ categories }: Pick<ImportPreview, 'categories'>)
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
-    flexBasis: '40%',
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',

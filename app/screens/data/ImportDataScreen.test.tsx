@@ -87,7 +87,7 @@ it('says that pills are imported as finished packs', async () => {
 });
 
 it.each([
-  ['clue-measurements.json', 9],
+  ['clue-measurements.json', 10],
   ['clue-backup.cluedata', 4],
   ['flo.json', 8],
   ['drip.csv', 5],

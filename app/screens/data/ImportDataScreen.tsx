@@ -49,7 +49,11 @@ export function ImportDataScreen(): ReactElement {
               title="Reading your file"
               message={step.fileName}
             >
-              <ActivityIndicator aria-label="Reading" color={tabColors.journal} />
+              <ActivityIndicator
+                accessible
+                accessibilityLabel="Reading"
+                color={tabColors.journal}
+              />
             </EmptyState>
           </SectionCard>
         </Screen>

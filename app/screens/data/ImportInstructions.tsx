@@ -1,14 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
-import { Chip } from '@/components/Chip';
+import { NumberedStep } from '@/components/NumberedStep';
 import { SectionCard } from '@/components/SectionCard';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { categoryColors, colors, tabColors } from '@/constants/colors';
-import { spacing } from '@/constants/spacing';
-
-import { NumberedStep } from './NumberedStep';
 
 const STEPS_BY_APP = {
   Clue: [
@@ -35,7 +32,10 @@ const STEPS_BY_APP = {
 
 type AppName = keyof typeof STEPS_BY_APP;
 
-const APP_NAMES = Object.keys(STEPS_BY_APP) as AppName[];
+const APP_OPTIONS = Object.keys(STEPS_BY_APP).map((name) => ({
+  value: name as AppName,
+  label: name,
+}));
 
 export function ImportInstructions(): ReactElement {
   const [selectedApp, setSelectedApp] = useState<AppName>('Clue');
@@ -46,23 +46,18 @@ export function ImportInstructions(): ReactElement {
           Bring your history with you
         </AppText>
         <AppText color={colors.secondaryText}>
-          Add your past periods, moods and symptoms, and see predictions and patterns from today.
+          Add your past periods, moods and symptoms, and see predictions and patterns right away.
         </AppText>
       </SectionCard>
 
       <SectionCard color={tabColors.calendar} icon="file-download-outline" title="Get your file">
-        <View role="radiogroup" aria-label="The app you used" style={styles.chips}>
-          {APP_NAMES.map((appName) => (
-            <Chip
-              key={appName}
-              role="radio"
-              label={appName}
-              color={tabColors.calendar}
-              isSelected={appName === selectedApp}
-              onPress={() => setSelectedApp(appName)}
-            />
-          ))}
-        </View>
+        <SegmentedControl
+          label="The app you used"
+          options={APP_OPTIONS}
+          value={selectedApp}
+          color={tabColors.calendar}
+          onChange={setSelectedApp}
+        />
         {STEPS_BY_APP[selectedApp].map((text, stepIndex) => (
           <NumberedStep key={text} number={stepIndex + 1} text={text} color={tabColors.calendar} />
         ))}
@@ -77,7 +72,3 @@ export function ImportInstructions(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

@@ -26,7 +26,7 @@ export function BarPlot({ height, barCount, maxBarWidth, chartProps }: BarPlotPr
       aria-hidden
       testID="bar-plot"
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.plot, { height }]}
+      style={[styles.plot, { height, paddingLeft: spacing / 2 }]}
     >
       {width > 0 && (
         <BarChart
@@ -34,7 +34,7 @@ export function BarPlot({ height, barCount, maxBarWidth, chartProps }: BarPlotPr
           width={width}
           barWidth={barWidth}
           spacing={spacing}
-          initialSpacing={spacing / 2}
+          initialSpacing={0}
           endSpacing={0}
           hideAxesAndRules
           xAxisThickness={0}

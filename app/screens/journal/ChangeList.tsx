@@ -13,11 +13,11 @@ import {
   MIN_COMPARED_DAY_COUNT,
   type RangeComparison,
 } from '@/lib/journal/compareRanges';
-import { getDayCount, getPreviousRange } from '@/lib/journal/rangeSelection';
+import { getPreviousRange } from '@/lib/journal/rangeSelection';
 
 import { BarRow } from './BarRow';
 import { InsufficientDataNotice } from './InsufficientDataNotice';
-import { ShareBar } from './ShareBar';
+import { ProportionBar } from './ProportionBar';
 
 interface ChangeListProps {
   comparison: RangeComparison;
@@ -32,14 +32,13 @@ export function ChangeList({ comparison, range, today }: ChangeListProps): React
   return (
     <>
       <AppText color={colors.secondaryText}>
-        Compared with the {formatCount(getDayCount(range), 'day')} before, {previousRangeText}. You
-        logged {formatCount(previousLoggedDayCount, 'day')} then and {formatNumber(loggedDayCount)}{' '}
-        now.
+        Compared with {previousRangeText}. You logged {formatCount(previousLoggedDayCount, 'day')}{' '}
+        then and {formatNumber(loggedDayCount)} now.
       </AppText>
       {changes === null && (
         <InsufficientDataNotice
           title="Too little to compare"
-          message={`It takes ${MIN_COMPARED_DAY_COUNT} logged days both then and now. Keep logging, or choose a shorter date range.`}
+          message={`Each date range needs ${MIN_COMPARED_DAY_COUNT} logged days. Keep logging, or choose other dates.`}
         />
       )}
       {changes?.length === 0 && (
@@ -53,13 +52,13 @@ export function ChangeList({ comparison, range, today }: ChangeListProps): React
       <RowGroup>
         {changes?.map((change) => (
           <BarRow key={change.label} title={formatChange(change)}>
-            <ShareBar
+            <ProportionBar
               label="Now"
               dayCount={change.dayCount}
               loggedDayCount={loggedDayCount}
               color={tabColors.journal}
             />
-            <ShareBar
+            <ProportionBar
               label="Before"
               dayCount={change.previousDayCount}
               loggedDayCount={previousLoggedDayCount}

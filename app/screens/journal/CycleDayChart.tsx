@@ -4,20 +4,20 @@ import type { stackDataItem } from 'react-native-gifted-charts';
 
 import { colors, tabColors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
-import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
 import type { CycleDayFrequency } from '@/lib/journal/cycleDayFrequency';
 import { getSymptomLabel } from '@/lib/symptoms/catalog';
 
 import { BarPlot } from './BarPlot';
-import { Caption } from './Caption';
+import { ChartLabel } from './ChartLabel';
 
 const ROW_HEIGHT = 22;
 const ROW_GAP = 4;
 const TICK_WIDTH = 32;
 const MIN_OPACITY = 0.2;
+const UNLOGGED_COLOR = `${colors.recess}4D`;
 
 function getCellColor(cycleCount: number, loggedCycleCount: number): string {
-  if (loggedCycleCount === 0) return 'transparent';
+  if (loggedCycleCount === 0) return UNLOGGED_COLOR;
   if (cycleCount === 0) return colors.recess;
   const opacity = MIN_OPACITY + ((1 - MIN_OPACITY) * cycleCount) / loggedCycleCount;
   return tabColors.journal + Math.round(opacity * 255).toString(16);
@@ -51,14 +51,9 @@ export function CycleDayChart({ frequency }: { frequency: CycleDayFrequency }): 
     <View style={styles.chart} aria-hidden>
       <View style={styles.rowLabels}>
         {[...symptoms.map(({ code }) => getSymptomLabel(code)), 'Day'].map((label) => (
-          <Caption
-            key={label}
-            numberOfLines={1}
-            maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
-            style={styles.rowLabel}
-          >
+          <ChartLabel key={label} numberOfLines={1} style={styles.rowLabel}>
             {label}
-          </Caption>
+          </ChartLabel>
         ))}
       </View>
       <View style={styles.plotColumn}>
@@ -74,14 +69,13 @@ export function CycleDayChart({ frequency }: { frequency: CycleDayFrequency }): 
           }}
         />
         {listTickDays(dayCount).map((day) => (
-          <Caption
+          <ChartLabel
             key={day}
             align="center"
-            maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
             style={[styles.tick, { top: height, left: `${((day - 0.5) / dayCount) * 100}%` }]}
           >
             {day}
-          </Caption>
+          </ChartLabel>
         ))}
       </View>
     </View>
@@ -90,7 +84,7 @@ export function CycleDayChart({ frequency }: { frequency: CycleDayFrequency }): 
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: spacing.sm, marginBottom: -ROW_GAP },
-  rowLabels: { maxWidth: '35%' },
+  rowLabels: { maxWidth: '42%' },
   rowLabel: { height: ROW_HEIGHT },
   plotColumn: { flex: 1 },
   tick: { position: 'absolute', width: TICK_WIDTH, marginLeft: -TICK_WIDTH / 2 },

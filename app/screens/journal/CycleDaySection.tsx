@@ -40,7 +40,7 @@ export function CycleDaySection({ frequency }: { frequency: CycleDayFrequency })
           <CycleDayChart frequency={frequency} />
           <Caption>
             {formatPeakDays(frequency)}
-            {loggedCycleCounts.includes(0) && ' Blank days have no log.'}
+            {loggedCycleCounts.includes(0) && ' Faded days weren’t logged.'}
           </Caption>
         </>
       )}

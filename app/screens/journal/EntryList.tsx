@@ -1,6 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SECTION_GAP, SECTION_STRIPE_WIDTH, spacing } from '@/constants/spacing';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -32,6 +33,7 @@ export function EntryList({
 }: EntryListProps): ReactElement {
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const listRef = useRef<FlatList<Entry>>(null);
   useScrollToTop(listRef);
 
@@ -69,13 +71,12 @@ export function EntryList({
       windowSize={9}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingBottom: keyboardHeight + spacing.xl }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.xl },
   item: { paddingBottom: SECTION_GAP },
   month: { paddingHorizontal: spacing.lg + SECTION_STRIPE_WIDTH, paddingVertical: spacing.sm },
 });

@@ -1,12 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
-import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import { tabColors } from '@/constants/colors';
-import { spacing } from '@/constants/spacing';
 import { formatCount, formatNumber } from '@/lib/format/text';
 import { filterEntries, isFilterActive, type JournalCategory } from '@/lib/journal/filterEntries';
 import { findFirstEntryDate, listEntries } from '@/lib/journal/listEntries';
@@ -20,6 +15,7 @@ import {
 import { EmptyJournal } from './EmptyJournal';
 import { EntryList } from './EntryList';
 import { FilterBar } from './FilterBar';
+import { JournalActions } from './JournalActions';
 import { JournalInsights } from './JournalInsights';
 import { NoMatchingEntries } from './NoMatchingEntries';
 import { NoteSearchField } from './NoteSearchField';
@@ -61,22 +57,11 @@ export function JournalScreen(): ReactElement {
       }
       isScrollable={false}
       headerAccessory={
-        <View style={styles.actions}>
-          {query === null && (
-            <IconButton
-              icon="magnify"
-              label="Search notes"
-              color={tabColors.journal}
-              onPress={() => setQuery('')}
-            />
-          )}
-          <Chip
-            label="Export"
-            icon="export-variant"
-            color={tabColors.journal}
-            onPress={() => navigation.navigate('ExportReport', { range })}
-          />
-        </View>
+        <JournalActions
+          isSearchOpen={query !== null}
+          onSearch={() => setQuery('')}
+          onExport={() => navigation.navigate('ExportReport', { rangeSelection })}
+        />
       }
     >
       {query !== null && (
@@ -110,5 +95,3 @@ export function JournalScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ actions: { flexDirection: 'row', marginRight: spacing.sm } });

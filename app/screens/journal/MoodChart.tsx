@@ -4,12 +4,11 @@ import type { barDataItem } from 'react-native-gifted-charts';
 
 import { categoryColors, colors } from '@/constants/colors';
 import { radius, spacing } from '@/constants/spacing';
-import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
 import { rateMoodScore } from '@/lib/journal/dayRating';
 import { AVERAGE_LABELS, type MoodBucket, type MoodSeries } from '@/lib/journal/moodSeries';
 
 import { BarPlot } from './BarPlot';
-import { Caption } from './Caption';
+import { ChartLabel } from './ChartLabel';
 import { DAY_RATINGS } from './dayRatings';
 
 const HALF_HEIGHT = 42;
@@ -37,8 +36,8 @@ export function MoodChart({ series, startLabel, endLabel }: MoodChartProps): Rea
   return (
     <View style={styles.chart} aria-hidden>
       <View style={styles.scaleLabels}>
-        <Caption maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}>Good</Caption>
-        <Caption maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}>Bad</Caption>
+        <ChartLabel>Good</ChartLabel>
+        <ChartLabel>Bad</ChartLabel>
       </View>
       <View style={styles.plotColumn}>
         <View>
@@ -69,12 +68,12 @@ export function MoodChart({ series, startLabel, endLabel }: MoodChartProps): Rea
           />
         </View>
         <View style={styles.dateLabels}>
-          <Caption>{startLabel}</Caption>
+          <ChartLabel>{startLabel}</ChartLabel>
           <View style={styles.legend}>
             {showsBleeding && <View style={[styles.swatch, styles.bleeding]} />}
-            <Caption>{showsBleeding ? 'Bleeding' : AVERAGE_LABELS[unit]}</Caption>
+            <ChartLabel>{showsBleeding ? 'Bleeding' : AVERAGE_LABELS[unit]}</ChartLabel>
           </View>
-          <Caption>{endLabel}</Caption>
+          <ChartLabel>{endLabel}</ChartLabel>
         </View>
       </View>
     </View>

@@ -40,14 +40,15 @@ export function RangePicker({ selection, range, today, onChange }: RangePickerPr
         {RANGE_PRESETS.map((preset) => {
           const label = getSelectionLabel(preset);
           return (
-            <Chip
-              key={label}
-              role="radio"
-              label={label}
-              color={tabColors.journal}
-              isSelected={label === getSelectionLabel(selection)}
-              onPress={() => onChange(preset)}
-            />
+            <View key={label} style={styles.preset}>
+              <Chip
+                role="radio"
+                label={label}
+                color={tabColors.journal}
+                isSelected={label === getSelectionLabel(selection)}
+                onPress={() => onChange(preset)}
+              />
+            </View>
           );
         })}
       </View>
@@ -66,4 +67,5 @@ export function RangePicker({ selection, range, today, onChange }: RangePickerPr
 
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  preset: { flexGrow: 1, minWidth: '30%' },
 });

@@ -38,6 +38,16 @@ test('acceptance check 10: exporting the last 30 days shares a file with dates, 
   expect(content).not.toContain('One day too early');
 });
 
+test('opens with the range that the Journal shows', async () => {
+  const app = await renderJournal(ENTRIES);
+  await app.press(/^Date range/);
+  await app.press('All time', 'radio');
+
+  await app.press('Export');
+
+  expect(screen.getByRole('radio', { name: 'All time' })).toBeChecked();
+});
+
 test('the text format shares a text file', async () => {
   const app = await openExport();
 

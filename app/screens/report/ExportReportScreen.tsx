@@ -17,7 +17,6 @@ import {
   DEFAULT_RANGE_SELECTION,
   formatLoggedDays,
   resolveRange,
-  toRangeSelection,
 } from '@/lib/journal/rangeSelection';
 import { findFirstRecordDate, listReportRecords } from '@/lib/report/listReportRecords';
 import type { ReportOptions } from '@/lib/report/types';
@@ -37,9 +36,8 @@ function describeSexOption({ includesSex, includesNotes }: ReportOptions): strin
 export function ExportReportScreen({ route }: RootScreenProps<'ExportReport'>): ReactElement {
   const dispatch = useAppDispatch();
   const data = useAppSelector(selectJournalData);
-  const initialRange = route.params?.range;
   const [selection, setSelection] = useState(
-    initialRange ? toRangeSelection(initialRange, data.today) : DEFAULT_RANGE_SELECTION,
+    route.params?.rangeSelection ?? DEFAULT_RANGE_SELECTION,
   );
   const [includesNotes, setIncludesNotes] = useState(true);
   const [includesSex, setIncludesSex] = useState(false);
@@ -100,7 +98,7 @@ export function ExportReportScreen({ route }: RootScreenProps<'ExportReport'>): 
         <RowGroup>
           <SwitchRow
             title="Notes"
-            subtitle="Shared exactly as you wrote them"
+            subtitle="Shared as you wrote them"
             icon={ENTRY_CATEGORIES.note.icon}
             iconColor={categoryColors.note}
             isOn={includesNotes}

@@ -3,7 +3,6 @@ import { MOODS } from '@/constants/moods';
 import { SYMPTOMS } from '@/constants/symptoms';
 import {
   ACTIVITY_LABELS,
-  formatConditionSymptom,
   getFlowLabel,
   JOURNAL_CSV_COLUMNS,
   LIBIDO_LABELS,
@@ -11,6 +10,7 @@ import {
 } from '@/lib/dataExport/journalCsvFormat';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { getSymptomLabel } from '@/lib/symptoms/catalog';
+import { formatSymptom } from '@/lib/symptoms/entrySymptoms';
 
 import type { ImportCollector } from '../createImportCollector';
 import { DATE_COLUMN, listDatedRows } from '../listDatedRows';
@@ -45,7 +45,7 @@ const getColumnLookup = createNameLookup({
   })),
   [JOURNAL_CSV_COLUMNS.conditionSymptoms]: createLabelLookup(
     CONDITION_SYMPTOMS,
-    formatConditionSymptom,
+    formatSymptom,
     (symptom) => ({ conditionSymptoms: [symptom] }),
   ),
   [JOURNAL_CSV_COLUMNS.activity]: createLabelLookup(

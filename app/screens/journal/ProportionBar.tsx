@@ -8,14 +8,19 @@ import { formatNumber } from '@/lib/format/text';
 import { Caption } from './Caption';
 import { LengthBar } from './LengthBar';
 
-interface ShareBarProps {
+interface ProportionBarProps {
   label: string;
   dayCount: number;
   loggedDayCount: number;
   color: string;
 }
 
-export function ShareBar({ label, dayCount, loggedDayCount, color }: ShareBarProps): ReactElement {
+export function ProportionBar({
+  label,
+  dayCount,
+  loggedDayCount,
+  color,
+}: ProportionBarProps): ReactElement {
   return (
     <View style={styles.row}>
       <Caption style={styles.label}>{label}</Caption>
