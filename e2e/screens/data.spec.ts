@@ -6,16 +6,9 @@ import { readImportFixture } from '@/dev/testing/readImportFixture';
 
 import { openTab, openToday, pressButton } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { chooseFile } from '../support/chooseFile';
 import { DEFAULT_NOW, DEFAULT_TIME_ZONE } from '../support/environment';
 import { expect, test } from '../support/test';
-
-async function chooseFile(page: Page, { name, content }) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /^Choose (a|another) file/);
-  await (
-    await fileChooser
-  ).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
-}
 
 async function openSettingsRow(page: Page, name: RegExp) {
   await openTab(page, 'Settings');
