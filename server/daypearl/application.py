@@ -18,7 +18,7 @@ from daypearl.guidance.router import router as guidance_router
 from daypearl.health.router import router as health_router
 from daypearl.logs import configure_logging
 from daypearl.mail.mailer import Mailer, SmtpMailer
-from daypearl.middleware import BodySizeLimitMiddleware, UnhandledErrorMiddleware
+from daypearl.middleware import BodySizeLimitMiddleware, NoStoreMiddleware, UnhandledErrorMiddleware
 from daypearl.packs.router import router as packs_router
 from daypearl.profile.router import router as profile_router
 from daypearl.settings import Settings
@@ -71,6 +71,8 @@ def create_app(settings: Settings, mailer: Mailer | None = None) -> FastAPI:
     app.state.mailer = mailer or SmtpMailer(settings)
     app.add_middleware(BodySizeLimitMiddleware)
     app.add_middleware(UnhandledErrorMiddleware)
+    # The last middleware added is the outermost, so it also covers the 500 response.
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

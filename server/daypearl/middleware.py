@@ -1,5 +1,6 @@
 import logging
 
+from starlette.datastructures import MutableHeaders
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -50,3 +51,18 @@ class UnhandledErrorMiddleware:
             log_exception(logger, "Request", error)
             response = create_error_response(500, ErrorResponse(message="Internal server error"))
             await response(scope, receive, send)
+
+
+class NoStoreMiddleware:
+    """Keeps responses out of the phone's HTTP cache, which is unencrypted and survives sign-out."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_header(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message)["Cache-Control"] = "no-store"
+            await send(message)
+
+        await self.app(scope, receive, send_with_header)
