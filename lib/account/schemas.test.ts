@@ -1,4 +1,5 @@
-import { getFieldErrors } from './getFieldErrors';
+import { getFieldErrors } from '@/lib/forms/getFieldErrors';
+
 import { credentialsSchema, resetPasswordSchema } from './schemas';
 
 function getCredentialErrors(overrides) {

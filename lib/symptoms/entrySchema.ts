@@ -1,6 +1,6 @@
 import { object, string } from 'yup';
 
-import { getFieldErrors } from '@/lib/account/getFieldErrors';
+import { getFieldErrors } from '@/lib/forms/getFieldErrors';
 import { formatCount } from '@/lib/format/text';
 import { getNoteLength, MAX_NOTE_LENGTH } from '@/lib/records/entryFields';
 

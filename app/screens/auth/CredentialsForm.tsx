@@ -6,7 +6,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { spacing } from '@/constants/spacing';
-import { getFieldErrors } from '@/lib/account/getFieldErrors';
+import { getFieldErrors } from '@/lib/forms/getFieldErrors';
 import { credentialsSchema } from '@/lib/account/schemas';
 import { register, signIn } from '@/store/session/thunks';
 

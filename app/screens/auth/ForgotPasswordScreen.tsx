@@ -8,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
 import { colors } from '@/constants/colors';
 import { useAppDispatch } from '@/hooks/useStore';
-import { getFieldErrors } from '@/lib/account/getFieldErrors';
+import { getFieldErrors } from '@/lib/forms/getFieldErrors';
 import { forgotPasswordSchema, RESET_CODE_LENGTH } from '@/lib/account/schemas';
 import { requestPasswordReset } from '@/store/session/thunks';
 

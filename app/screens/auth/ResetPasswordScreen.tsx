@@ -11,7 +11,7 @@ import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
 import { TextField } from '@/components/TextField';
 import { colors } from '@/constants/colors';
-import { getFieldErrors } from '@/lib/account/getFieldErrors';
+import { getFieldErrors } from '@/lib/forms/getFieldErrors';
 import { MIN_PASSWORD_LENGTH, RESET_CODE_LENGTH, resetPasswordSchema } from '@/lib/account/schemas';
 import { resetPassword } from '@/store/session/thunks';
 

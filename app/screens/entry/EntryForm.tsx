@@ -10,7 +10,7 @@ import { playSuccessHaptic } from '@/components/haptics';
 import { Screen } from '@/components/Screen';
 import { useSnackbar } from '@/hooks/useSnackbar';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { getFieldErrors } from '@/lib/account/getFieldErrors';
+import { getFieldErrors } from '@/lib/forms/getFieldErrors';
 import type { CalendarDate } from '@/lib/dates/calendarDate';
 import { isEntryEmpty } from '@/lib/records/entryFields';
 import type { EntryFields } from '@/lib/records/types';
