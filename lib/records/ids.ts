@@ -4,14 +4,21 @@ import type { CalendarDate } from '@/lib/dates/calendarDate';
 
 // These ids are derived, so that two offline devices create the same id for the same record.
 
+/** Passes `parentId` as bytes, because uuid rejects a string without version and variant bits. */
+function deriveId(parentId: string, name: string): string {
+  const hexBytes = parentId.match(/[0-9a-f]{2}/gi) ?? [];
+  const namespace = Uint8Array.from(hexBytes, (hexByte) => parseInt(hexByte, 16));
+  return createUuidV5(name, namespace);
+}
+
 export function getEntryId(userId: string, date: CalendarDate): string {
-  return createUuidV5(`entry:${date}`, userId);
+  return deriveId(userId, `entry:${date}`);
 }
 
 export function getDoseId(packId: string, dayIndex: number): string {
-  return createUuidV5(`dose:${dayIndex}`, packId);
+  return deriveId(packId, `dose:${dayIndex}`);
 }
 
 export function getNextPackId(previousPackId: string, startDate: CalendarDate): string {
-  return createUuidV5(`pack:${startDate}`, previousPackId);
+  return deriveId(previousPackId, `pack:${startDate}`);
 }

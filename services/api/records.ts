@@ -1,3 +1,4 @@
+import { isTimeZone } from '@/lib/dates/timeZone';
 import type { TableRecord } from '@/lib/records/tables';
 import type { Entry } from '@/lib/records/types';
 
@@ -8,12 +9,18 @@ import type { components } from './generated/schema';
 
 type Schemas = components['schemas'];
 
+/** Ignores a `homeTimeZone` that is newer than this release's zone data. */
 export function toProfile(payload: Schemas['Profile']): TableRecord {
-  return { table: 'profile', payload };
+  if (isTimeZone(payload.homeTimeZone)) return { table: 'profile', payload };
+  // The merge skips a field that has no timestamp.
+  const { homeTimeZone: _timestamp, ...fieldUpdatedAt } = payload.fieldUpdatedAt;
+  return { table: 'profile', payload: { ...payload, fieldUpdatedAt } };
 }
 
+/** Omits the schedule segments whose zone is newer than this release's zone data. */
 export function toPack(payload: Schemas['Pack']): TableRecord {
-  return { table: 'packs', payload };
+  const scheduleSegments = payload.scheduleSegments.filter(({ timeZone }) => isTimeZone(timeZone));
+  return { table: 'packs', payload: { ...payload, scheduleSegments } };
 }
 
 export function toDose(payload: Schemas['Dose']): TableRecord {
