@@ -9,26 +9,22 @@ export interface EntitlementCache {
   entitlement: Entitlement | null;
   /** When the latest check ended, with or without an answer; null until one has. */
   checkedAt: number | null;
+  /** Whether the latest check failed or timed out. */
+  hasCheckFailed: boolean;
 }
 
 export function isRenewing({ status }: Entitlement): boolean {
   return status === 'active' || status === 'in_trial';
 }
 
-/** Returns the last instant at which `entitlement` grants access, or null if it grants none. */
-export function getAccessEnd(entitlement: Entitlement): number | null {
-  if (entitlement.currentPeriodEnd === null) return null;
+export function hasAccess(cache: EntitlementCache, now: number): boolean {
+  const { entitlement, checkedAt, hasCheckFailed } = cache;
+  if (!entitlement?.currentPeriodEnd || checkedAt === null) return false;
   const periodEnd = Date.parse(entitlement.currentPeriodEnd);
-  if (isRenewing(entitlement)) return periodEnd + OFFLINE_GRACE_PERIOD_MS;
-  return entitlement.status === 'cancelled' ? periodEnd : null;
-}
-
-export function hasAccess({ entitlement, checkedAt }: EntitlementCache, now: number): boolean {
-  if (entitlement === null || checkedAt === null) return false;
-  const accessEnd = getAccessEnd(entitlement);
-  if (accessEnd === null) return false;
-  // A subscription can renew while the app is closed, so only a completed check ends its access.
-  return (isRenewing(entitlement) ? checkedAt : now) <= accessEnd;
+  if (!isRenewing(entitlement)) return entitlement.status === 'cancelled' && now <= periodEnd;
+  // A subscription can renew while the app is closed, and the device's clock can be ahead, so
+  // only a failed check ends its access.
+  return !hasCheckFailed || checkedAt <= periodEnd + OFFLINE_GRACE_PERIOD_MS;
 }
 
 /** Returns true when the period or the grace period has ended since the latest check. */

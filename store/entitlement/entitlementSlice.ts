@@ -4,7 +4,6 @@ import type { EntitlementCache } from '@/lib/entitlement/access';
 import type { Entitlement } from '@/lib/entitlement/types';
 
 interface EntitlementState extends EntitlementCache {
-  hasCheckFailed: boolean;
   transient: {
     /** The one check whose result still applies. A newer answer or a wipe clears it. */
     latestCheckId: string | null;
