@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/Chip';
 import { DateTimeField } from '@/components/DateTimeField';
 import { RowGroup } from '@/components/RowGroup';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { tabColors } from '@/constants/colors';
-import { spacing } from '@/constants/spacing';
+import { SECTION_GAP } from '@/constants/spacing';
 import type { CalendarDate, DateRange } from '@/lib/dates/calendarDate';
 import {
   getSelectionLabel,
   RANGE_PRESETS,
   type RangeSelection,
 } from '@/lib/journal/rangeSelection';
+
+const PRESET_ROWS = [
+  { label: 'Short date ranges', presets: RANGE_PRESETS.slice(0, 3) },
+  { label: 'Long date ranges', presets: RANGE_PRESETS.slice(3) },
+];
 
 interface RangePickerProps {
   selection: RangeSelection;
@@ -33,24 +38,23 @@ export function RangePicker({ selection, range, today, onChange }: RangePickerPr
     onChange({ kind: 'custom', range: { startDate, endDate } });
   }
 
+  const selectedPreset = RANGE_PRESETS.find(
+    (preset) => getSelectionLabel(preset) === getSelectionLabel(selection),
+  );
   const fieldProps = { mode: 'date', maximumDate: today, iconColor: tabColors.journal } as const;
   return (
     <>
-      <View role="radiogroup" aria-label="Date range" style={styles.presets}>
-        {RANGE_PRESETS.map((preset) => {
-          const label = getSelectionLabel(preset);
-          return (
-            <View key={label} style={styles.preset}>
-              <Chip
-                role="radio"
-                label={label}
-                color={tabColors.journal}
-                isSelected={label === getSelectionLabel(selection)}
-                onPress={() => onChange(preset)}
-              />
-            </View>
-          );
-        })}
+      <View style={styles.presets}>
+        {PRESET_ROWS.map(({ label, presets }) => (
+          <SegmentedControl
+            key={label}
+            label={label}
+            options={presets.map((preset) => ({ value: preset, label: getSelectionLabel(preset) }))}
+            value={selectedPreset ?? null}
+            color={tabColors.journal}
+            onChange={onChange}
+          />
+        ))}
       </View>
       <RowGroup>
         <DateTimeField
@@ -65,7 +69,4 @@ export function RangePicker({ selection, range, today, onChange }: RangePickerPr
   );
 }
 
-const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  preset: { flexGrow: 1, minWidth: '30%' },
-});
+const styles = StyleSheet.create({ presets: { gap: SECTION_GAP } });
