@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '@/components/EmptyState';
 import { RadioRow } from '@/components/RadioRow';
@@ -27,6 +28,8 @@ export function TimeZoneList({
   const now = useAppSelector(selectNow);
   const deviceTimeZone = useAppSelector(selectTimeZone);
   const options = listTimeZoneOptions([selectedTimeZone, deviceTimeZone]);
+  // The keyboard covers the list instead of resizing it.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
 
   return (
     <FlatList
@@ -36,7 +39,7 @@ export function TimeZoneList({
       keyExtractor={({ timeZone }) => timeZone}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: keyboardHeight + spacing.lg }]}
       renderItem={({ item: { timeZone, city, region } }) => (
         <RadioRow
           title={city}
@@ -62,4 +65,4 @@ export function TimeZoneList({
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SECTION_GAP, paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({ content: { gap: SECTION_GAP } });

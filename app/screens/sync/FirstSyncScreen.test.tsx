@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { interceptRequests } from '@/dev/testing/interceptRequests';
 import { renderApp } from '@/dev/testing/renderApp';
+import { saveProfile } from '@/store/records/thunks';
 
 function renderFailedFirstPull() {
   return renderApp({
@@ -20,5 +21,13 @@ test('the tabs open only after the first pull succeeds', async () => {
 test('a failed first pull offers a way back to Welcome', async () => {
   const app = await renderFailedFirstPull();
   await app.press('Sign out');
+  await app.press('Yes, sign out');
   expect(screen.getByRole('button', { name: 'Create account' })).toBeOnTheScreen();
+});
+
+test('sign-out warns about an unsynced change', async () => {
+  const app = await renderFailedFirstPull();
+  await app.applyChange(() => app.dispatch(saveProfile({ homeTimeZone: 'Asia/Tokyo' })));
+  await app.press('Sign out');
+  expect(screen.getByText(/1 change hasn’t synced/)).toBeOnTheScreen();
 });

@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { SignOutDialog } from '@/app/screens/auth/SignOutDialog';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { colors } from '@/constants/colors';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useStore';
 import { formatCount } from '@/lib/format/text';
-import { signOut } from '@/store/session/thunks';
 import { selectDownloadedCount, selectSyncStatus } from '@/store/sync/selectors';
 
 import { CenteredScreen } from './CenteredScreen';
@@ -27,17 +27,18 @@ const PROBLEM_TEXTS = {
 
 /** Shown until the first pull completes, so that Pill Setup cannot duplicate an existing pack. */
 export function FirstSyncScreen(): ReactElement {
-  const dispatch = useAppDispatch();
   const status = useAppSelector(selectSyncStatus);
   const downloadedCount = useAppSelector(selectDownloadedCount);
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   if (status === 'offline' || status === 'failed') {
     return (
       <CenteredScreen>
         <EmptyState {...SYNC_APPEARANCES[status]} {...PROBLEM_TEXTS[status]}>
           <SyncButton label="Try again" />
-          <Button label="Sign out" variant="text" onPress={() => dispatch(signOut())} />
+          <Button label="Sign out" variant="text" onPress={() => setIsConfirmingSignOut(true)} />
         </EmptyState>
+        {isConfirmingSignOut && <SignOutDialog onClose={() => setIsConfirmingSignOut(false)} />}
       </CenteredScreen>
     );
   }
@@ -54,7 +55,11 @@ export function FirstSyncScreen(): ReactElement {
             : `${formatCount(downloadedCount, 'record')} so far.`
         }
       >
-        <ActivityIndicator aria-label="Loading your records" color={colors.primary} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel="Loading your records"
+          color={colors.primary}
+        />
       </EmptyState>
     </CenteredScreen>
   );
