@@ -1,4 +1,4 @@
-import { mergeNoteDraft } from './noteDraft';
+import { mergeNoteDraft, normalizeNote } from './noteDraft';
 
 const draft = { date: '2027-02-10', baseNote: 'Tired', text: 'Tired, then better' };
 
@@ -16,4 +16,8 @@ test('does not repeat a stored note that the draft contains', () => {
 
 test('does not repeat a draft that the stored note contains', () => {
   expect(mergeNoteDraft(draft, 'Tired, then better. Slept.')).toBe('Tired, then better. Slept.');
+});
+
+test('removes the characters that the server refuses, and keeps emoji', () => {
+  expect(normalizeNote('Pasted\0 text\uD83C 🌸')).toBe('Pasted text 🌸');
 });

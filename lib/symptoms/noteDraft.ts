@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@/lib/dates/calendarDate';
+import { removeUnstorableCharacters } from '@/lib/records/removeUnstorableCharacters';
 
 export interface NoteDraft {
   date: CalendarDate;
@@ -9,7 +10,8 @@ export interface NoteDraft {
 
 /** A blank note becomes empty, so that it does not mark its day as logged. */
 export function normalizeNote(note: string): string {
-  return note.trim() === '' ? '' : note;
+  const storableNote = removeUnstorableCharacters(note);
+  return storableNote.trim() === '' ? '' : storableNote;
 }
 
 /** Returns the draft's text, combined with `storedNote` if another device has changed that. */
