@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { colors } from '@/constants/colors';
 import { capitalize } from '@/lib/format/text';
+import { isNeededEarly } from '@/lib/pill/takeBy';
 import type { ScheduledDose } from '@/lib/pill/types';
 
 import { useDoseText } from './useDoseText';
@@ -27,7 +28,11 @@ export function DoseTimes({ dose, onEditTakenAt }: DoseTimesProps): ReactElement
         subtitle={homeTimeText ?? undefined}
       />
       {dose.isActive && dose.isTracked && (
-        <ListRow icon="timer-sand" title="Missed after" value={formatValue(dose.missedAt)} />
+        <ListRow
+          icon="timer-sand"
+          title={isNeededEarly(dose) ? 'Take by' : 'Missed after'}
+          value={formatValue(isNeededEarly(dose) ? dose.takeBy : dose.missedAt)}
+        />
       )}
       {dose.takenAt !== null && (
         <ListRow

@@ -151,6 +151,16 @@ describe('notices', () => {
     expect(screen.getByText('Next pill by tomorrow at 12:00 PM')).toBeVisible();
   });
 
+  test('the day after a very early pill, the ring shows the earlier deadline', async () => {
+    const pack = { ...FROM_DAY_10, pillType: PROGESTIN_ONLY_PILL };
+    const app = await renderAppWithPack('2027-02-10T09:00Z', pack);
+    await app.press(/^Mark taken/);
+
+    await app.applyChange(() => app.services.clock.setNow(Date.parse('2027-02-11T08:00Z')));
+
+    expect(screen.getByText('Take by 12:00 PM')).toBeVisible();
+  });
+
   test('the refill banner shows from the alert date', async () => {
     const pack = { trackingStartDate: '2027-02-22', packsOnHand: 1, refillAlertDaysBefore: 5 };
     const app = await renderAppWithPack('2027-02-22T23:59Z', pack);

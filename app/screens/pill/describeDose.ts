@@ -2,6 +2,7 @@ import { colors, tabColors } from '@/constants/colors';
 import type { DoseText } from '@/lib/pill/createDoseText';
 import { getDoseStatus } from '@/lib/pill/doseStatus';
 import { getBreakDayName } from '@/lib/pill/regimen';
+import { isNeededEarly } from '@/lib/pill/takeBy';
 import type { ScheduledDose } from '@/lib/pill/types';
 
 export interface DoseDescription {
@@ -15,7 +16,16 @@ function describePendingDose(
   doseText: DoseText,
 ): DoseDescription {
   const time = doseText.formatTime(dose.dueAt);
-  if (dose.displacedAt !== null) return { text: 'Take it now', color: colors.warning };
+  const isEarly = isNeededEarly(dose);
+  if (dose.displacedAt !== null || (isEarly && now > dose.takeBy)) {
+    return { text: 'Take it now', color: colors.warning };
+  }
+  if (isEarly) {
+    const deadline = doseText.isToday(dose.takeBy)
+      ? doseText.formatTime(dose.takeBy)
+      : doseText.formatDayAndTime(dose.takeBy);
+    return { text: `Take by ${deadline}`, color: colors.warning };
+  }
   if (now <= dose.dueAt) return { text: `Due at ${time}`, color: tabColors.today };
   return {
     text: doseText.isToday(dose.dueAt) ? `Was due at ${time}` : 'Was due yesterday',
