@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { radius, spacing } from '@/constants/spacing';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -14,6 +15,7 @@ export interface ListRowProps {
   subtitle?: string;
   /** Shown at the end of the row. */
   value?: string;
+  /** Left out with large text, which needs the width. */
   icon?: IconName;
   iconColor?: string;
   titleColor?: string;
@@ -41,9 +43,10 @@ export function ListRow({
   isChecked,
   accessibilityLabel = [title, value, subtitle].filter(Boolean).join(', '),
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {icon && <Icon name={icon} size={22} color={iconColor} />}
+      {icon && !hasLargeText && <Icon name={icon} size={22} color={iconColor} />}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <AppText color={titleColor} style={styles.shrinkable}>

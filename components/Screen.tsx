@@ -1,13 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -17,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
 import { SECTION_GAP, spacing } from '@/constants/spacing';
-import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { ScreenHeader } from './ScreenHeader';
 
@@ -60,10 +54,9 @@ export function Screen({
   const [hasPreviousScreen] = useState(() => !isTab && navigation?.canGoBack() === true);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = isTab ? 0 : insets.bottom;
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   // With large text a pinned footer would leave no room for the content.
-  const isFooterPinned =
-    Boolean(footer) && !(isScrollable && fontScale > FIXED_LAYOUT_MAX_FONT_SCALE);
+  const isFooterPinned = Boolean(footer) && !(isScrollable && hasLargeText);
   const contentBottomInset = isFooterPinned ? 0 : bottomInset;
 
   return (

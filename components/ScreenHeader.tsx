@@ -8,7 +8,7 @@ import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-export interface ScreenHeaderProps {
+interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
   accessory?: ReactNode;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { colors } from '@/constants/colors';
 import { radius } from '@/constants/spacing';
-import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useAppSelector } from '@/hooks/useStore';
 import { getDayOfMonth, listDates, type CalendarDate } from '@/lib/dates/calendarDate';
 import { selectToday } from '@/store/clock/selectors';
@@ -14,7 +14,7 @@ import { selectToday } from '@/store/clock/selectors';
 export function BackupDays({ untilDate }: { untilDate: CalendarDate }): ReactElement {
   const { formatDate } = useFormatters();
   const today = useAppSelector(selectToday);
-  const hasLargeText = useWindowDimensions().fontScale > FIXED_LAYOUT_MAX_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   return (
     <View aria-hidden style={styles.days}>
       {listDates({ startDate: today, endDate: untilDate }).map((date) => {
