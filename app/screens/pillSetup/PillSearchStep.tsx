@@ -31,13 +31,27 @@ export function PillSearchStep({ onSelect, onSkip }: PillSearchStepProps): React
   // Android draws edge to edge, so the keyboard covers the list instead of resizing it.
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const products = searchCatalog(query, locale.regionCode);
+  // Matches come before the custom pill, so that the first ones show above the keyboard.
+  const hasMatches = query !== '' && products.length > 0;
+  const customPillRow = (
+    <ListRow
+      icon="pencil-outline"
+      iconColor={tabColors.pill}
+      title="Custom pill"
+      subtitle="Not listed? Enter its days yourself."
+      onPress={() => onSelect(null)}
+    />
+  );
 
   return (
     <Screen
       title="Which pill do you take?"
       subtitle="Step 1 of 4"
       isScrollable={false}
-      footer={onSkip && <Button label="Skip for now" variant="text" onPress={onSkip} />}
+      footer={
+        onSkip &&
+        keyboardHeight === 0 && <Button label="Skip for now" variant="text" onPress={onSkip} />
+      }
     >
       <SectionCard color={tabColors.pill} style={styles.section}>
         <TextField
@@ -71,13 +85,7 @@ export function PillSearchStep({ onSelect, onSkip }: PillSearchStepProps): React
           contentContainerStyle={[styles.list, { paddingBottom: keyboardHeight + spacing.lg }]}
           ListHeaderComponent={
             <View style={products.length > 0 ? styles.header : styles.emptyHeader}>
-              <ListRow
-                icon="pencil-outline"
-                iconColor={tabColors.pill}
-                title="Custom pill"
-                subtitle="Not listed? Enter its days yourself."
-                onPress={() => onSelect(null)}
-              />
+              {!hasMatches && customPillRow}
               {products.length > 0 && (
                 <AppText variant="caption" color={colors.secondaryText} aria-live="polite">
                   {formatCount(products.length, 'pill')}
@@ -85,6 +93,7 @@ export function PillSearchStep({ onSelect, onSkip }: PillSearchStepProps): React
               )}
             </View>
           }
+          ListFooterComponent={hasMatches ? customPillRow : null}
           ListEmptyComponent={
             <EmptyState
               icon="magnify"
