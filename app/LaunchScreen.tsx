@@ -9,7 +9,7 @@ export function LaunchScreen(): ReactElement {
   return (
     <View style={styles.screen}>
       <BrandMark size={120} />
-      <ActivityIndicator aria-label="Opening Daypearl" color={colors.primary} />
+      <ActivityIndicator accessible accessibilityLabel="Opening Daypearl" color={colors.primary} />
     </View>
   );
 }

@@ -47,7 +47,7 @@ export function PairingSection(): ReactElement {
           title={`Pairing with ${step.device.name}…`}
           message="If your phone asks, accept the pairing request."
         >
-          <ActivityIndicator color={tabColors.pill} aria-label="Pairing" />
+          <ActivityIndicator color={tabColors.pill} accessible accessibilityLabel="Pairing" />
         </EmptyState>
       </SectionCard>
     );

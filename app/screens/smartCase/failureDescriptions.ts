@@ -1,7 +1,7 @@
 import type { IconName } from '@/constants/icons';
 import type { SmartCaseFailure } from '@/lib/smartCase/SmartCaseError';
 
-export interface FailureDescription {
+interface FailureDescription {
   icon: IconName;
   title: string;
   message: string;

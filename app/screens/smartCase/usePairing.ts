@@ -6,7 +6,7 @@ import { getFailure, type SmartCaseFailure } from '@/lib/smartCase/SmartCaseErro
 import type { CaseDevice } from '@/lib/smartCase/types';
 import { pairCase } from '@/store/smartCase/thunks';
 
-export type PairingStep =
+type PairingStep =
   | { name: 'idle' }
   | { name: 'scanning' }
   | { name: 'choosing'; devices: CaseDevice[] }
