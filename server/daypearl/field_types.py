@@ -20,8 +20,8 @@ from daypearl.clock import truncate_to_milliseconds
 MIN_YEAR = 1900
 MAX_YEAR = 2999
 DATE_PATTERN = re.compile(r"\d{4}-\d{2}-\d{2}")
-# Some systems add "localtime", which is not an IANA name.
-TIME_ZONES = available_timezones() - {"localtime"}
+# Some systems add "localtime", and "Factory" is the zone database's placeholder.
+TIME_ZONES = available_timezones() - {"localtime", "Factory"}
 # PostgreSQL cannot store NUL in text. Pydantic rejects lone surrogates in any constrained string.
 WITHOUT_NUL = StringConstraints(pattern=r"^[^\x00]*$")
 INSTANT_JSON_SCHEMA = WithJsonSchema({"type": "string", "format": "date-time"})

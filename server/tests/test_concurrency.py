@@ -80,4 +80,4 @@ def test_concurrent_edits_of_different_fields_all_survive(account):
     run_concurrently(lambda edit: account.put_record(ENTRY_PATH, edit), edits)
 
     [entry] = account.get_changes()["entries"]
-    assert entry.items() >= build_entry().items()
+    assert entry.items() >= build_entry(updatedAt=LATER).items()

@@ -69,3 +69,15 @@ def test_delete_names_its_invalid_parameters(account):
     response = delete_entry(account, updatedAt="yesterday", date="2027-02-30")
 
     assert get_error_fields(response) == ["updatedAt", "date"]
+
+
+def test_delete_without_updated_at_clears_an_entry_from_a_clock_that_is_ahead(account):
+    account.put_record(ENTRY_PATH, build_entry(updatedAt="2999-12-31T23:59:59.999Z"))
+
+    assert delete_entry(account).json().items() >= EMPTY_ENTRY_FIELDS.items()
+
+
+def test_delete_with_updated_at_in_the_body_keeps_a_later_edit(account):
+    entry = account.put_record(ENTRY_PATH, build_entry(updatedAt="2020-01-01T00:00:00Z"))
+
+    assert account.request("DELETE", ENTRY_PATH, json={"updatedAt": EPOCH}).json() == entry

@@ -104,3 +104,15 @@ def test_omitted_break_type_and_rule_set_are_derived(account, kind, placebo_days
     stored = account.put_record(PACK_PATH, build_pack(pillType=pill_type))["pillType"]
 
     assert (stored["breakType"], stored["ruleSet"]) == expected
+
+
+def test_profile_without_updated_at_is_saved(account):
+    body = {"homeTimeZone": "Asia/Tokyo", "travelMode": "home", "enabledConditions": ["pcos"]}
+
+    assert account.put_record("/profile", body).items() >= body.items()
+
+
+def test_updated_at_is_not_earlier_than_any_field_timestamp(account):
+    body = build_entry(updatedAt=EPOCH, fieldUpdatedAt={"note": EARLIER})
+
+    assert account.put_record(ENTRY_PATH, body)["updatedAt"] == EARLIER

@@ -57,6 +57,7 @@ INVALID_FIELDS = [
         "scheduleSegments.0.timeZone",
     ),
     ("/profile", {"homeTimeZone": "Europe"}, "homeTimeZone"),
+    ("/profile", {"homeTimeZone": "Factory"}, "homeTimeZone"),
     ("/profile", {"travelMode": "away"}, "travelMode"),
 ]
 

@@ -4,13 +4,13 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query, Request
 
 from daypearl.auth.dependencies import UserIdDependency
-from daypearl.clock import get_current_time
 from daypearl.database import SessionDependency
 from daypearl.entries.schemas import (
     MAX_BATCH_BYTES,
     Entry,
     EntryBatchRequest,
     EntryBatchResponse,
+    EntryDeletionInput,
     EntryInput,
 )
 from daypearl.entries.service import clear_entry, entry_repository, save_entry_batch
@@ -41,9 +41,14 @@ async def delete_entry(
     session: SessionDependency,
     updated_at: Annotated[InstantInput | None, Query(alias="updatedAt")] = None,
     date: DateInput | None = None,
+    body: EntryDeletionInput | None = None,
 ) -> Entry:
-    """Clear every field as of updatedAt. With date, an unknown id creates the tombstone."""
-    return await clear_entry(session, user_id, id, date, updated_at or get_current_time())
+    """Clear every field as of updatedAt, which the query or the body gives.
+
+    With date, an unknown id creates the tombstone.
+    """
+    body_updated_at = body.updated_at if body else None
+    return await clear_entry(session, user_id, id, date, updated_at or body_updated_at)
 
 
 @router.post("/batch", dependencies=[Depends(limit_batch_size)], responses=declare_errors(413))

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, SkipValidation, StringConstraints
 
 from daypearl.errors import ErrorResponse
-from daypearl.field_types import WITHOUT_NUL, CodeInput, DateInput
+from daypearl.field_types import WITHOUT_NUL, CodeInput, DateInput, InstantInput
 from daypearl.schemas import ApiModel
 from daypearl.sync.schemas import IdentifiedRecordInput, Record
 
@@ -68,6 +68,10 @@ class EntryInput(IdentifiedRecordInput):
     sex: SexInput | None = None
     condition_symptoms: list[ConditionSymptomInput] = Field(default=[], max_length=MAX_CODE_COUNT)
     note: Annotated[str, StringConstraints(max_length=MAX_NOTE_LENGTH), WITHOUT_NUL] = ""
+
+
+class EntryDeletionInput(ApiModel):
+    updated_at: InstantInput | None = None
 
 
 class BatchEntryInput(EntryInput):

@@ -1,11 +1,12 @@
 from collections.abc import Sequence
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from fastapi import HTTPException
 from pydantic import ValidationError
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from daypearl.clock import get_current_time
 from daypearl.entries.models import EntryRow
 from daypearl.entries.schemas import BatchEntryInput, Entry, EntryBatchResult, EntryInput
 from daypearl.errors import describe_validation_errors
@@ -15,20 +16,28 @@ from daypearl.sync.service import save_record, save_records
 entry_repository = RecordRepository(EntryRow, Entry)
 
 
+def get_deletion_time(stored: Entry | None) -> datetime:
+    """Return a time after every field of stored, even if a device's clock was ahead."""
+    now = get_current_time()
+    return max(now, stored.updated_at + timedelta(milliseconds=1)) if stored else now
+
+
 async def clear_entry(
     session: AsyncSession,
     user_id: UUID,
     entry_id: UUID,
     entry_date: date | None,
-    updated_at: datetime,
+    updated_at: datetime | None,
 ) -> Entry:
     """Merge an empty entry as of updated_at. Creating the tombstone requires entry_date."""
+    stored = (await entry_repository.find_records(session, user_id, [entry_id])).get(entry_id)
+    entry_date = stored.date if stored else entry_date
     if entry_date is None:
-        entries = await entry_repository.find_records(session, user_id, [entry_id])
-        if entry_id not in entries:
-            raise HTTPException(404, "Entry not found")
-        entry_date = entries[entry_id].date
-    tombstone = EntryInput(date=entry_date, updated_at=updated_at)
+        raise HTTPException(404, "Entry not found")
+    # Not validated, because the deletion time can be 1 ms past the latest valid instant.
+    tombstone = EntryInput.model_construct(
+        date=entry_date, updated_at=updated_at or get_deletion_time(stored)
+    )
     return await save_record(session, entry_repository, user_id, entry_id, tombstone)
 
 

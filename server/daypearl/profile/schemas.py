@@ -2,7 +2,8 @@ from typing import ClassVar, Literal
 
 from pydantic import Field
 
-from daypearl.field_types import CodeInput, TimeZoneInput
+from daypearl.clock import get_current_time
+from daypearl.field_types import CodeInput, InstantInput, TimeZoneInput
 from daypearl.sync.schemas import Record, RecordInput
 
 TravelMode = Literal["local", "home"]
@@ -21,6 +22,7 @@ class ProfileInput(RecordInput):
         "enabledConditions": ("enabled_conditions",),
     }
 
+    updated_at: InstantInput = Field(default_factory=get_current_time)
     home_time_zone: TimeZoneInput = "UTC"
     travel_mode: TravelMode = "local"
     enabled_conditions: list[CodeInput] = Field(default=[], max_length=100)

@@ -22,7 +22,7 @@ def build_initial_values(record_id: UUID, incoming: RecordInput) -> dict[str, An
     values = incoming.model_dump(include=required_names)
     for name in fields.keys() - required_names:
         values[name] = fields[name].get_default(call_default_factory=True)
-    return values | {"id": record_id, "field_updated_at": {}}
+    return values | {"id": record_id, "updated_at": incoming.updated_at, "field_updated_at": {}}
 
 
 def merge_record(
@@ -37,5 +37,7 @@ def merge_record(
             timestamps[field_name] = timestamp
             for attribute in incoming.merged_fields[field_name]:
                 values[attribute] = incoming_values[attribute]
-    values["updated_at"] = max(values["updated_at"], incoming.updated_at)
+    # A deletion is stamped after updated_at, so updated_at must not be earlier than any field.
+    field_instants = (incoming.field_updated_at or {}).values()
+    values["updated_at"] = max(values["updated_at"], incoming.updated_at, *field_instants)
     return schema.model_validate(values)

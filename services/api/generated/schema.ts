@@ -17,7 +17,9 @@ export interface paths {
         post?: never;
         /**
          * Delete Entry
-         * @description Clear every field as of updatedAt. With date, an unknown id creates the tombstone.
+         * @description Clear every field as of updatedAt, which the query or the body gives.
+         *
+         *     With date, an unknown id creates the tombstone.
          */
         delete: operations["deleteEntry"];
         options?: never;
@@ -553,6 +555,11 @@ export interface components {
             entry: components["schemas"]["Entry"] | null;
             error: components["schemas"]["ErrorResponse"] | null;
         };
+        /** EntryDeletionInput */
+        EntryDeletionInput: {
+            /** Updatedat */
+            updatedAt?: string | null;
+        };
         /** EntryInput */
         EntryInput: {
             /**
@@ -886,7 +893,7 @@ export interface components {
              * Updatedat
              * Format: date-time
              */
-            updatedAt: string;
+            updatedAt?: string;
             /** Fieldupdatedat */
             fieldUpdatedAt?: {
                 [key: string]: string;
@@ -1063,7 +1070,11 @@ export interface operations {
             };
             cookie?: never;
         };
-        requestBody?: never;
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["EntryDeletionInput"] | null;
+            };
+        };
         responses: {
             /** @description Successful Response */
             200: {
