@@ -14,7 +14,7 @@ export type OutboxItem = RecordWrite & {
   refusal: Refusal | null;
 };
 
-/** Identifies the record that `write` changes. */
+/** Identifies the record that `write` changes. A record's UUID is unique across tables. */
 export function getRecordKey(write: RecordWrite): string {
-  return write.table === 'profile' ? write.table : `${write.table}/${write.payload.id}`;
+  return write.table === 'profile' ? write.table : write.payload.id;
 }

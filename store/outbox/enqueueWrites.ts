@@ -2,6 +2,15 @@ import type { RecordWrite } from '@/store/records/actions';
 
 import { getRecordKey, type OutboxItem } from './OutboxItem';
 
+function findLastIndexes(items: OutboxItem[], recordKeys: Set<string>): Map<string, number> {
+  const lastIndexByRecord = new Map<string, number>();
+  items.forEach((item, index) => {
+    const recordKey = getRecordKey(item);
+    if (recordKeys.has(recordKey)) lastIndexByRecord.set(recordKey, index);
+  });
+  return lastIndexByRecord;
+}
+
 /**
  * Appends `writes`, coalescing each into the last item of its record. A payload is the whole
  * record after the edit, so it already contains the merge of every earlier payload.
@@ -12,7 +21,7 @@ export function enqueueWrites(
   inFlightIds: string[],
 ): OutboxItem[] {
   const nextItems = [...items];
-  const lastIndexByRecord = new Map(items.map((item, index) => [getRecordKey(item), index]));
+  const lastIndexByRecord = findLastIndexes(items, new Set(writes.map(getRecordKey)));
   const inFlightIdSet = new Set(inFlightIds);
 
   for (const write of writes) {
