@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { InlineMessage } from '@/components/InlineMessage';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { describeAccountFailure, type AccountFailure } from './describeAccountFailure';
 
@@ -13,11 +14,12 @@ interface FailureMessageProps {
 }
 
 export function FailureMessage({ failure, onRetry }: FailureMessageProps): ReactElement | null {
+  const isRow = !useHasLargeText();
   if (failure === null) return null;
   const isRetryable = failure.status === 'unreachable' || failure.status === 'serverError';
   return (
-    <View style={styles.row}>
-      <View style={styles.message}>
+    <View style={isRow && styles.row}>
+      <View style={isRow && styles.message}>
         <InlineMessage message={describeAccountFailure(failure)} />
       </View>
       {isRetryable && onRetry && <Button label="Try again" variant="text" onPress={onRetry} />}

@@ -4,6 +4,7 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { InlineMessage } from '@/components/InlineMessage';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { formatCount } from '@/lib/format/text';
+import { selectHasSessionExpired } from '@/store/session/selectors';
 import { signOut } from '@/store/session/thunks';
 import { selectPendingChangeCount } from '@/store/sync/selectors';
 
@@ -13,6 +14,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
   const pendingChangeCount = useAppSelector(selectPendingChangeCount);
   const [isSigningOut, setIsSigningOut] = useState(false);
   const hasPendingChanges = pendingChangeCount > 0;
+  const syncStep = useAppSelector(selectHasSessionExpired) ? 'sign in' : 'let Daypearl sync';
 
   function confirmSignOut(): void {
     setIsSigningOut(true);
@@ -33,7 +35,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
       {hasPendingChanges && (
         <InlineMessage
           tone="warning"
-          message={`${formatCount(pendingChangeCount, 'change hasn’t', 'changes haven’t')} synced and will be lost. To keep everything, cancel and let Daypearl sync first.`}
+          message={`${formatCount(pendingChangeCount, 'change hasn’t', 'changes haven’t')} synced and will be lost. To keep everything, cancel and ${syncStep} first.`}
         />
       )}
     </ConfirmDialog>

@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { BrandMark } from '@/components/BrandMark';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
 
 /** Below this window height the full header would push the buttons off the screen. */
 const MIN_FULL_HEADER_WINDOW_HEIGHT = 780;
@@ -16,7 +17,11 @@ export function WelcomeHeader({ hasNotice }: { hasNotice: boolean }): ReactEleme
     <View style={[styles.header, isWindowTall && styles.tallWindowHeader]}>
       <View style={isCompact ? styles.compactBrand : styles.brand}>
         <BrandMark size={isCompact ? 48 : 104} />
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+        <AppText
+          role="heading"
+          variant="display"
+          maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+        >
           Daypearl
         </AppText>
       </View>

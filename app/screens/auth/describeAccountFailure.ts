@@ -25,7 +25,7 @@ export function describeAccountFailure(failure: AccountFailure): string {
     case 'rateLimited':
       return `Too many attempts. Try again in ${formatRetryDelay(failure.retryAfterSeconds)}.`;
     case 'unreachable':
-      return 'We couldn’t reach Daypearl. Check your connection and try again.';
+      return 'We couldn’t reach Daypearl. Check your connection.';
     case 'serverError':
       return 'Daypearl is having trouble right now. Try again in a moment.';
     case 'storageError':

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/spacing';
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '@/constants/typography';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectPaywallReason, type PaywallReason } from '@/store/entitlement/selectors';
 
@@ -50,7 +51,7 @@ export function PaywallScreen(): ReactElement {
             onPress={() => navigation.navigate('AccountSettings')}
           />
         </View>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}>
           {title}
         </AppText>
         <AppText color={colors.secondaryText}>{message}</AppText>

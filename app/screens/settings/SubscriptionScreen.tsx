@@ -19,6 +19,9 @@ import {
 import { ManageSubscriptionPanel } from './ManageSubscriptionPanel';
 import { useEntitlementDescription } from './useEntitlementDescription';
 
+const STALE_STATUS_MESSAGE = 'We couldn’t reach the store, so this is your last known status.';
+const GRACE_MESSAGE = 'Daypearl keeps working for 7 days past the renewal date.';
+
 export function SubscriptionScreen(): ReactElement {
   const hasAccess = useAppSelector(selectHasAccess);
   const hasCheckFailed = useAppSelector(selectHasEntitlementCheckFailed);
@@ -47,7 +50,9 @@ export function SubscriptionScreen(): ReactElement {
         {hasCheckFailed && hasAccess && (
           <InlineMessage
             tone="warning"
-            message="We couldn’t reach the store, so this is your last known status. A plan that renews keeps working for 7 days past its renewal date."
+            message={
+              isCancelled ? STALE_STATUS_MESSAGE : `${STALE_STATUS_MESSAGE} ${GRACE_MESSAGE}`
+            }
           />
         )}
       </SectionCard>
