@@ -19,7 +19,7 @@ function listRecordVersions(recordPath: string, record: SyncMetadata): FieldVers
   }));
 }
 
-export function listFieldVersions(records: Records): FieldVersion[] {
+function listFieldVersions(records: Records): FieldVersion[] {
   const identifiedRecords = [
     ...Object.values(records.packs),
     ...Object.values(records.dosesByPack).flatMap((doses) => Object.values(doses)),

@@ -2,7 +2,7 @@ import { DAY_MS } from '@/lib/dates/durations';
 
 import type { Entitlement } from './types';
 
-export const OFFLINE_GRACE_PERIOD_MS = 7 * DAY_MS;
+const OFFLINE_GRACE_PERIOD_MS = 7 * DAY_MS;
 
 export interface EntitlementCache {
   /** The billing service's latest answer; null until it has answered. */

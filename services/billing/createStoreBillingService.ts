@@ -5,7 +5,7 @@ import type { NativeStoreBilling } from '@/modules/store-billing/NativeStoreBill
 import type { BillingService } from './BillingService';
 import { toEntitlement } from './toEntitlement';
 
-export const MONTHLY_PRODUCT_ID = 'daypearl.monthly';
+const MONTHLY_PRODUCT_ID = 'daypearl.monthly';
 
 async function rejectAsUnavailable(): Promise<never> {
   throw new Error('The StoreBilling native module is not available on this platform');

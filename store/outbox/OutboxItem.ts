@@ -14,7 +14,7 @@ export type OutboxItem = RecordWrite & {
   refusal: Refusal | null;
 };
 
-/** Identifies the record that `write` changes. A record's UUID is unique across tables. */
+/** Identifies the record that `write` changes. */
 export function getRecordKey(write: RecordWrite): string {
-  return write.table === 'profile' ? write.table : write.payload.id;
+  return write.table === 'profile' ? write.table : `${write.table}/${write.payload.id}`;
 }

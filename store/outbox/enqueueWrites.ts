@@ -2,11 +2,12 @@ import type { RecordWrite } from '@/store/records/actions';
 
 import { getRecordKey, type OutboxItem } from './OutboxItem';
 
-function findLastIndexes(items: OutboxItem[], recordKeys: Set<string>): Map<string, number> {
+/** Skips the tables that `writes` do not touch, since an import can queue thousands of items. */
+function findLastIndexes(items: OutboxItem[], writes: RecordWrite[]): Map<string, number> {
+  const writtenTables = new Set(writes.map(({ table }) => table));
   const lastIndexByRecord = new Map<string, number>();
   items.forEach((item, index) => {
-    const recordKey = getRecordKey(item);
-    if (recordKeys.has(recordKey)) lastIndexByRecord.set(recordKey, index);
+    if (writtenTables.has(item.table)) lastIndexByRecord.set(getRecordKey(item), index);
   });
   return lastIndexByRecord;
 }
@@ -21,7 +22,7 @@ export function enqueueWrites(
   inFlightIds: string[],
 ): OutboxItem[] {
   const nextItems = [...items];
-  const lastIndexByRecord = findLastIndexes(items, new Set(writes.map(getRecordKey)));
+  const lastIndexByRecord = findLastIndexes(items, writes);
   const inFlightIdSet = new Set(inFlightIds);
 
   for (const write of writes) {

@@ -2,7 +2,7 @@ import type { OutboxItem } from './OutboxItem';
 
 export const MAX_BATCH_BYTES = 500_000;
 /** Bounds the time that merging one response takes on the JavaScript thread. */
-export const MAX_BATCH_ITEM_COUNT = 500;
+const MAX_BATCH_ITEM_COUNT = 500;
 const EMPTY_BATCH_BYTES = '{"entries":[]}'.length;
 
 function isEntryUpsert(item: OutboxItem): boolean {

@@ -43,16 +43,18 @@ export function createShardedStorage(
   function setFailureCount(count: number): void {
     clearTimeout(retryTimer);
     if (isClosed) return;
-    const hasStatusChanged = count > 0 !== failureCount > 0;
+    const hadFailed = failureCount > 0;
+    const hasFailed = count > 0;
     failureCount = count;
-    if (count > 0) retryTimer = setTimeout(flushWithoutRejecting, getBackoffDelayMs(count));
-    if (hasStatusChanged) onWriteStatusChange(count > 0);
+    if (hasFailed) retryTimer = setTimeout(flushWithoutRejecting, getBackoffDelayMs(count));
+    if (hasFailed !== hadFailed) onWriteStatusChange(hasFailed);
   }
 
   async function writePendingRows(): Promise<void> {
     try {
       // The sorted copy is one consistent state; rows that change meanwhile stay pending.
       for (const [rowName, value] of sortInWriteOrder(pendingRows)) {
+        // A wipe or a close has dropped the pending rows.
         if (!pendingRows.has(rowName)) break;
         await (value === undefined ? rows.remove(rowName) : rows.write(rowName, value));
         if (pendingRows.get(rowName) === value) pendingRows.delete(rowName);
@@ -85,8 +87,9 @@ export function createShardedStorage(
     async setItem(_key, state) {
       if (isClosed) return;
       const shards = splitState(state);
-      for (const [name, value] of listChangedRows(latestShards, shards))
+      for (const [name, value] of listChangedRows(latestShards, shards)) {
         pendingRows.set(name, value);
+      }
       latestShards = shards;
       if (pendingRows.size > 0) await flushWithoutRejecting();
     },

@@ -24,7 +24,7 @@ type SyncStep = AppThunk<Promise<SyncFailure | null>>;
 
 function drainOutbox(api: ApiClient, signal: AbortSignal): SyncStep {
   return async (dispatch, getState) => {
-    for (;;) {
+    while (true) {
       const items = getNextUpload(selectQueuedItems(getState()));
       if (items.length === 0) return null;
       dispatch(uploadStarted(items.map((item) => item.id)));
@@ -46,7 +46,8 @@ function setInitialHomeTimeZone(): AppThunk {
 
 function pullChanges(api: ApiClient, signal: AbortSignal): SyncStep {
   return async (dispatch, getState, { clock }) => {
-    for (let hasMore = true; hasMore;) {
+    let hasMore = true;
+    while (hasMore) {
       const params = { query: { since: getState().sync.cursor } };
       const result = await sendRequest(
         (requestSignal) => api.GET('/changes', { params, signal: requestSignal }),

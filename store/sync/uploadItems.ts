@@ -2,7 +2,12 @@ import type { TableRecord } from '@/lib/records/tables';
 import type { Entry } from '@/lib/records/types';
 import type { ApiClient } from '@/services/api/createApiClient';
 import { toDose, toEntry, toPack, toProfile } from '@/services/api/records';
-import { sendRequest, type ApiResult, type FieldError } from '@/services/api/sendRequest';
+import {
+  sendRequest,
+  type ApiResult,
+  type ClientResult,
+  type FieldError,
+} from '@/services/api/sendRequest';
 import type { OutboxItem, Refusal } from '@/store/outbox/OutboxItem';
 
 export interface UploadResponse {
@@ -26,8 +31,8 @@ async function uploadItem(
   item: OutboxItem,
   cancelSignal: AbortSignal,
 ): Promise<ApiResult<UploadResponse>> {
-  async function send<Data>(
-    callApi: Parameters<typeof sendRequest<Data>>[0],
+  async function sendRecord<Data>(
+    callApi: (signal: AbortSignal) => Promise<ClientResult<Data>>,
     toRecord: (data: Data) => TableRecord,
   ): Promise<ApiResult<UploadResponse>> {
     const result = await sendRequest(callApi, cancelSignal);
@@ -37,21 +42,27 @@ async function uploadItem(
   }
 
   if (item.table === 'profile') {
-    return send((signal) => api.PUT('/profile', { body: item.payload, signal }), toProfile);
+    return sendRecord((signal) => api.PUT('/profile', { body: item.payload, signal }), toProfile);
   }
   const params = { path: { id: item.payload.id } };
   if (item.table === 'packs') {
-    return send((signal) => api.PUT('/packs/{id}', { params, body: item.payload, signal }), toPack);
+    return sendRecord(
+      (signal) => api.PUT('/packs/{id}', { params, body: item.payload, signal }),
+      toPack,
+    );
   }
   if (item.table === 'doses') {
-    return send((signal) => api.PUT('/doses/{id}', { params, body: item.payload, signal }), toDose);
+    return sendRecord(
+      (signal) => api.PUT('/doses/{id}', { params, body: item.payload, signal }),
+      toDose,
+    );
   }
   const body = item.payload;
   if (item.op === 'upsert') {
-    return send((signal) => api.PUT('/entries/{id}', { params, body, signal }), toEntry);
+    return sendRecord((signal) => api.PUT('/entries/{id}', { params, body, signal }), toEntry);
   }
   const query = { updatedAt: body.updatedAt, date: body.date };
-  return send(
+  return sendRecord(
     (signal) => api.DELETE('/entries/{id}', { params: { ...params, query }, signal }),
     toEntry,
   );
@@ -73,9 +84,9 @@ async function uploadBatch(
   items.forEach((item, index) => {
     const itemResult = result.data.results[index];
     if (itemResult === undefined) throw new RangeError(`results has no element at index ${index}`);
-    if (itemResult.entry) response.records.push(toEntry(itemResult.entry));
-    else
-      response.refusals[item.id] = createRefusal(itemResult.status, itemResult.error?.fieldErrors);
+    const { entry, status, error } = itemResult;
+    if (entry) response.records.push(toEntry(entry));
+    else response.refusals[item.id] = createRefusal(status, error?.fieldErrors);
   });
   return { ok: true, data: response };
 }
