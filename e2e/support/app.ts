@@ -68,7 +68,7 @@ export async function seedAccount(seed: Partial<AccountSeed> = {}): Promise<Logi
 export async function openToday(page: Page, seed: Partial<AccountSeed> = {}): Promise<Login> {
   const [login] = await Promise.all([seedAccount(seed), openApp(page, seed.now)]);
   await signIn(page, login);
-  if (!seed.packs?.length) await pressButton(page, /^Skip/);
+  if (!seed.packs?.length && !seed.entries?.length) await pressButton(page, /^Skip/);
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
   await page.evaluate(() => daypearl.enableReminders());
   return login;

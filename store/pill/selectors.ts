@@ -12,7 +12,12 @@ import { getCurrentPack, getLatestPack, listProjectedPacks } from '@/lib/pill/sc
 import type { PillData } from '@/lib/pill/types';
 import type { TravelMode } from '@/lib/records/types';
 import { selectNow, selectTimeZone, selectToday } from '@/store/clock/selectors';
-import { selectDosesByPack, selectPacks, selectProfile } from '@/store/records/selectors';
+import {
+  selectDosesByPack,
+  selectEntriesByMonth,
+  selectPacks,
+  selectProfile,
+} from '@/store/records/selectors';
 import type { RootState } from '@/store/types';
 
 /** An app update can bundle a table that replaces the downloaded one, so it is checked again. */
@@ -82,9 +87,11 @@ export const selectCurrentDose = createScheduleSelector(getCurrentDose);
 
 export const selectMissedPillAdvice = createScheduleSelector(getMissedPillAdvice);
 
+/** An account that has any record was set up on another device. */
 export const selectHasCompletedOnboarding = createSelector(
-  [selectPacks, (state: RootState) => state.pill.isOnboardingSkipped],
-  (packs, isOnboardingSkipped) => isOnboardingSkipped || Object.keys(packs).length > 0,
+  [selectPacks, selectEntriesByMonth, (state: RootState) => state.pill.isOnboardingSkipped],
+  (packs, entriesByMonth, isOnboardingSkipped) =>
+    isOnboardingSkipped || Object.keys(packs).length > 0 || Object.keys(entriesByMonth).length > 0,
 );
 
 export function selectIsSetupCardDismissed(state: RootState): boolean {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { categoryColors } from '@/constants/colors';
@@ -11,14 +11,21 @@ import { selectEnabledConditions } from '@/store/logging/selectors';
 import { QuickLogRow } from './QuickLogRow';
 import { QuickNote } from './QuickNote';
 
-export function QuickLogSections(): ReactElement {
+/** Flow and mood, which most days need, come before anything else. */
+const LEADING_ROW_COUNT = 2;
+
+/** `children` go between the leading rows and the others. */
+export function QuickLogSections({ children }: { children: ReactNode }): ReactElement {
   const navigation = useNavigation();
   const enabledConditions = useAppSelector(selectEnabledConditions);
+  const rows = listLogSections(enabledConditions).map((section) => (
+    <QuickLogRow key={section.id} section={section} />
+  ));
   return (
     <>
-      {listLogSections(enabledConditions).map((section) => (
-        <QuickLogRow key={section.id} section={section} />
-      ))}
+      {rows.slice(0, LEADING_ROW_COUNT)}
+      {children}
+      {rows.slice(LEADING_ROW_COUNT)}
       <Banner
         icon={ENTRY_CATEGORIES.conditions.icon}
         color={categoryColors.conditions}

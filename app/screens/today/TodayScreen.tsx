@@ -40,8 +40,9 @@ export function TodayScreen(): ReactElement {
       <MostUrgentNotice />
       <TodayPillCard />
       <PredictionBanner />
-      <QuickLogSections />
-      <PatternHints />
+      <QuickLogSections>
+        <PatternHints />
+      </QuickLogSections>
     </Screen>
   );
 }
