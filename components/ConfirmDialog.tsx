@@ -40,7 +40,7 @@ export function ConfirmDialog({
     <ModalLayer label={title} isVisible={isVisible} onClose={onCancel} position="center">
       <View style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-          <AppText role="heading" variant="headingLarge">
+          <AppText role="heading" variant="headingLarge" maxFontSizeMultiplier={1.5}>
             {title}
           </AppText>
           <AppText color={colors.secondaryText}>{message}</AppText>

@@ -15,8 +15,3 @@ export interface PillProduct extends Omit<PillType, 'isCustom'> {
 
 /** Saved packs refer to a product's `id`, so an id never changes. */
 export const PILL_CATALOG = products as PillProduct[];
-
-export const PILL_CATALOG_CREDIT =
-  'The pill catalog uses RxNorm data from the U.S. National Library of Medicine, and NHS ' +
-  'formulary pages for UK pills. The National Library of Medicine does not endorse Daypearl, and ' +
-  'the data may not be current.';

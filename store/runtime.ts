@@ -33,7 +33,7 @@ function createRuntime(services: Services): Runtime {
   let unsubscribeFromDevice: (() => void) | null = null;
   let isStopped = false;
 
-  async function start(): Promise<void> {
+  async function startRuntime(): Promise<void> {
     await store.dispatch(refreshNetworkStatus());
     try {
       await persistence.load(store);
@@ -59,7 +59,7 @@ function createRuntime(services: Services): Runtime {
 
   async function loadStorage(): Promise<void> {
     if (unsubscribeFromDevice === null) {
-      activeLoad ??= start().finally(() => (activeLoad = null));
+      activeLoad ??= startRuntime().finally(() => (activeLoad = null));
       await activeLoad;
     } else if (selectStorageStatus(store.getState()) === 'failed') {
       // After a successful load, only a wipe can have failed, so the retry repeats it.

@@ -14,6 +14,7 @@ import type { FakeServices } from '../fakes/createFakeServices';
 import { createBrowserFileExporter } from './createBrowserFileExporter';
 import { createBrowserFilePicker } from './createBrowserFilePicker';
 import { createBrowserSecureStorage } from './createBrowserSecureStorage';
+import { createBrowserStorage } from './createBrowserStorage';
 
 export type BrowserFakes = Pick<
   FakeServices,
@@ -21,7 +22,13 @@ export type BrowserFakes = Pick<
 > &
   Pick<
     Services,
-    'cipher' | 'createUuid' | 'dateTimePicker' | 'fileExporter' | 'filePicker' | 'secureStorage'
+    | 'cipher'
+    | 'createUuid'
+    | 'dateTimePicker'
+    | 'fileExporter'
+    | 'filePicker'
+    | 'keyValueStorage'
+    | 'secureStorage'
   >;
 
 /** Creates fakes for what a browser lacks. The lifecycle also follows `pageLifecycle`. */
@@ -36,6 +43,7 @@ export function createBrowserFakes(clock: Clock, pageLifecycle: AppLifecycle): B
     deviceSecurity: createFakeDeviceSecurity(),
     fileExporter: createBrowserFileExporter(),
     filePicker: createBrowserFilePicker(),
+    keyValueStorage: createBrowserStorage(),
     lifecycle,
     notifier: createFakeNotifier(clock),
     secureStorage: createBrowserSecureStorage(),

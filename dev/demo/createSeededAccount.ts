@@ -44,21 +44,21 @@ export async function createSeededAccount(
     await sendJson(transport, 'POST /auth/register', { body: { email, password } }),
   );
 
-  async function upload(route: string, body: object): Promise<void> {
+  async function uploadBody(route: string, body: object): Promise<void> {
     await readSuccessBody(await sendJson(transport, route, { body, token }));
   }
 
   if (seed.isSubscribed) {
     const currentPeriodEnd = toTimestamp(now + 20 * DAY_MS);
-    await upload('PUT /dev/entitlement', { status: 'active', currentPeriodEnd });
+    await uploadBody('PUT /dev/entitlement', { status: 'active', currentPeriodEnd });
   }
-  if (profile) await upload('PUT /profile', { ...profile, updatedAt: toTimestamp(now) });
-  for (const pack of packs) await upload(`PUT /packs/${pack.id}`, pack);
-  for (const dose of doses) await upload(`PUT /doses/${dose.id}`, dose);
+  if (profile) await uploadBody('PUT /profile', { ...profile, updatedAt: toTimestamp(now) });
+  for (const pack of packs) await uploadBody(`PUT /packs/${pack.id}`, pack);
+  for (const dose of doses) await uploadBody(`PUT /doses/${dose.id}`, dose);
   for (let offset = 0; offset < entries.length; offset += ENTRY_BATCH_SIZE) {
     const batch = entries
       .slice(offset, offset + ENTRY_BATCH_SIZE)
       .map((entry) => ({ ...entry, id: getEntryId(user.id, entry.date) }));
-    await upload('POST /entries/batch', { entries: batch });
+    await uploadBody('POST /entries/batch', { entries: batch });
   }
 }

@@ -74,7 +74,7 @@ const anyPillType = fc.oneof(
     .map(({ base, ...regimen }) => ({ ...base, ...regimen })),
 );
 
-function reschedule(state: ScenarioState, change: ScheduleChange): ScenarioState {
+function applyScheduleChange(state: ScenarioState, change: ScheduleChange): ScenarioState {
   const writes = planRescheduleWrites(state.pillData, change, state.now, state.timeZone);
   return { ...state, pillData: applyWrites(state.pillData, writes) };
 }
@@ -130,7 +130,9 @@ const step: fc.Arbitrary<Step> = fc.oneof(
     weight: 2,
     arbitrary: fc.tuple(timeZone, fc.boolean()).map(([zone, isLocalMode]): Step => (state) => {
       const travelledState = { ...state, timeZone: zone };
-      return isLocalMode ? reschedule(travelledState, { scheduleTimeZone: zone }) : travelledState;
+      return isLocalMode
+        ? applyScheduleChange(travelledState, { scheduleTimeZone: zone })
+        : travelledState;
     }),
   },
   {
@@ -138,7 +140,7 @@ const step: fc.Arbitrary<Step> = fc.oneof(
     arbitrary: clockTime.map(
       (time): Step =>
         (state) =>
-          reschedule(state, { reminderTimes: [time] }),
+          applyScheduleChange(state, { reminderTimes: [time] }),
     ),
   },
 );

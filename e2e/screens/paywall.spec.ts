@@ -16,7 +16,7 @@ async function openPaywall(page: Page, availability: StoreAvailability) {
   await signIn(page, login);
 }
 
-async function subscribe(page: Page, behavior: PurchaseBehavior) {
+async function attemptPurchase(page: Page, behavior: PurchaseBehavior) {
   await page.evaluate((value) => daypearl.billing.setPurchaseBehavior(value), behavior);
   await pressButton(page, 'Subscribe');
 }
@@ -25,11 +25,11 @@ test('checkout outcomes', async ({ page }) => {
   await openPaywall(page, 'available');
   await captureMessage(page, '$4.99 a month', 'paywall');
 
-  await subscribe(page, 'fail');
+  await attemptPurchase(page, 'fail');
   await captureMessage(page, /didn’t go through/, 'paywall-refused');
-  await subscribe(page, 'cancel');
+  await attemptPurchase(page, 'cancel');
   await captureMessage(page, /Checkout was canceled/, 'paywall-canceled');
-  await subscribe(page, 'pending');
+  await attemptPurchase(page, 'pending');
   await captureMessage(page, /waiting for approval/, 'paywall-pending');
 });
 

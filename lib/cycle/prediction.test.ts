@@ -30,7 +30,7 @@ describe('estimateCycleLength', () => {
 });
 
 describe('predictNextPeriod', () => {
-  function predict(cycleLengths) {
+  function buildPrediction(cycleLengths) {
     return predictNextPeriod(buildPeriods(cycleLengths, '2027-04-01'), 28);
   }
 
@@ -39,46 +39,46 @@ describe('predictNextPeriod', () => {
   });
 
   test('adds the cycle length to the last start', () => {
-    expect(predict([30, 30]).startDate).toBe('2027-05-01');
+    expect(buildPrediction([30, 30]).startDate).toBe('2027-05-01');
   });
 
   test('has a margin of at least two days', () => {
-    expect(predict([30, 30]).startRange).toEqual({
+    expect(buildPrediction([30, 30]).startRange).toEqual({
       startDate: '2027-04-29',
       endDate: '2027-05-03',
     });
   });
 
   test('cycles 26, 28, 44, 27, 46, 28 give a margin of 14 days', () => {
-    expect(predict([26, 28, 44, 27, 46, 28]).startRange).toEqual({
+    expect(buildPrediction([26, 28, 44, 27, 46, 28]).startRange).toEqual({
       startDate: '2027-04-20',
       endDate: '2027-05-18',
     });
   });
 
   test('cycles 24, 61, 19, 45 give a margin of 29 days', () => {
-    expect(predict([24, 61, 19, 45]).startRange).toEqual({
+    expect(buildPrediction([24, 61, 19, 45]).startRange).toEqual({
       startDate: '2027-04-09',
       endDate: '2027-06-06',
     });
   });
 
   test('an outlier does not widen the range', () => {
-    expect(predict([28, 28, 117, 28]).startRange).toEqual({
+    expect(buildPrediction([28, 28, 117, 28]).startRange).toEqual({
       startDate: '2027-04-27',
       endDate: '2027-05-01',
     });
   });
 
   test('the range starts after the last period’s start', () => {
-    expect(predict([15, 115]).startRange.startDate).toBe('2027-04-02');
+    expect(buildPrediction([15, 115]).startRange.startDate).toBe('2027-04-02');
   });
 
   test('the period length is the mean of the counted periods', () => {
-    expect(predict([30, 30]).periodLength).toBe(4);
+    expect(buildPrediction([30, 30]).periodLength).toBe(4);
   });
 
   test('the period length is five days until a cycle is complete', () => {
-    expect(predict([]).periodLength).toBe(5);
+    expect(buildPrediction([]).periodLength).toBe(5);
   });
 });

@@ -18,7 +18,7 @@ export function toDayNumber(date: CalendarDate): number {
   return Date.parse(date) / DAY_MS;
 }
 
-export function fromDayNumber(dayNumber: number): CalendarDate {
+function fromDayNumber(dayNumber: number): CalendarDate {
   return new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
 }
 

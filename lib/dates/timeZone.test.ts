@@ -1,4 +1,4 @@
-import { getInstant, getLocalDate, getLocalTime, toTimestamp } from './timeZone';
+import { getInstant, getLocalDate, getLocalTime, isTimeZone, toTimestamp } from './timeZone';
 
 test('the local date follows the zone, not UTC', () => {
   expect(getLocalDate(Date.parse('2027-02-11T07:30Z'), 'America/Los_Angeles')).toBe('2027-02-10');
@@ -25,4 +25,12 @@ test('daylight saving still applies after 2030', () => {
 
 test('an unknown zone is named in the error', () => {
   expect(() => getLocalDate(0, 'Mars/Olympus')).toThrow('Mars/Olympus');
+});
+
+test.each(['UTC', 'Asia/Calcutta', 'Etc/GMT+5'])('%s is a time zone', (timeZone) => {
+  expect(isTimeZone(timeZone)).toBe(true);
+});
+
+test('a name in the wrong letter case is not a time zone', () => {
+  expect(isTimeZone('america/new_york')).toBe(false);
 });

@@ -14,12 +14,9 @@ function getZone(timeZone: string): moment.MomentZone {
   return zone;
 }
 
+/** Letter case must match, as the server requires. */
 export function isTimeZone(timeZone: string): boolean {
-  return moment.tz.zone(timeZone) !== null;
-}
-
-export function listTimeZones(): string[] {
-  return moment.tz.names();
+  return moment.tz.zone(timeZone)?.name === timeZone;
 }
 
 /** Positive east of UTC. */

@@ -54,3 +54,7 @@ test.each([
 ])('%s active and %s placebo days are valid', (activeDays, placeboDays) => {
   expect(getRegimenErrors({ ...customInput, activeDays, placeboDays })).toEqual({});
 });
+
+test('a custom name loses the characters that the server refuses', () => {
+  expect(createPillType(null, { ...customInput, name: 'My\0 pill\uD800' }).name).toBe('My pill');
+});

@@ -1,6 +1,8 @@
-import { number, object, string, ValidationError, type NumberSchema } from 'yup';
+import { number, object, string, type NumberSchema } from 'yup';
 
 import type { PillProduct } from '@/constants/pillCatalog';
+import { getFieldErrors } from '@/lib/forms/getFieldErrors';
+import { removeUnstorableCharacters } from '@/lib/records/removeUnstorableCharacters';
 import type { BreakType, PillKind, PillType, RuleSet } from '@/lib/records/types';
 
 export const MAX_PILL_NAME_LENGTH = 60;
@@ -33,13 +35,7 @@ const regimenSchema = object({
 });
 
 export function getRegimenErrors(input: RegimenInput): RegimenErrors {
-  try {
-    regimenSchema.validateSync(input, { abortEarly: false });
-    return {};
-  } catch (error) {
-    if (!ValidationError.isError(error)) throw error;
-    return Object.fromEntries(error.inner.map(({ path, message }) => [path, message]));
-  }
+  return getFieldErrors(regimenSchema, input)?.fields ?? {};
 }
 
 /** `product` is null for a custom pill, whose type the user must choose. */
@@ -69,7 +65,7 @@ export function createPillType(product: PillProduct | null, input: RegimenInput)
   const placeboDays = Number(input.placeboDays);
   return {
     id: product?.id ?? 'custom',
-    name: input.name.trim() || 'My pill',
+    name: removeUnstorableCharacters(input.name).trim() || 'My pill',
     kind,
     activeDays: Number(input.activeDays),
     placeboDays,

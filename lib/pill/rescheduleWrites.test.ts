@@ -86,13 +86,17 @@ describe('an edit', () => {
 });
 
 describe('a trip from London to New York in local mode', () => {
-  function travel(options, lastTakenDate, now) {
+  function applyZoneChange(options, lastTakenDate, now) {
     const pillData = buildPillData([buildPack({ ...options, timeZone: 'Europe/London' })]);
     return changeZone(markDose(pillData, lastTakenDate), NEW_YORK, now);
   }
 
   test('steps a progestin-only pill by an hour a day', () => {
-    const pillData = travel({ pillType: PROGESTIN_ONLY_PILL }, '2027-02-01', '2027-02-02T15:00Z');
+    const pillData = applyZoneChange(
+      { pillType: PROGESTIN_ONLY_PILL },
+      '2027-02-01',
+      '2027-02-02T15:00Z',
+    );
 
     expect(listDueTimes(pillData, '2027-02-02', '2027-02-07', NEW_YORK)).toEqual([
       '02-02 17:00',
@@ -106,7 +110,7 @@ describe('a trip from London to New York in local mode', () => {
 
   test('lists the steps through the first day at the new time', () => {
     const now = '2027-02-02T15:00Z';
-    const pillData = travel({ pillType: PROGESTIN_ONLY_PILL }, '2027-02-01', now);
+    const pillData = applyZoneChange({ pillType: PROGESTIN_ONLY_PILL }, '2027-02-01', now);
 
     const dates = listShiftSteps(pillData, Date.parse(now), NEW_YORK).map((dose) => dose.date);
 
@@ -114,7 +118,11 @@ describe('a trip from London to New York in local mode', () => {
   });
 
   test('continues the steps in the next pack', () => {
-    const pillData = travel({ pillType: PROGESTIN_ONLY_PILL }, '2027-02-27', '2027-02-28T15:00Z');
+    const pillData = applyZoneChange(
+      { pillType: PROGESTIN_ONLY_PILL },
+      '2027-02-27',
+      '2027-02-28T15:00Z',
+    );
 
     expect(listDueTimes(pillData, '2027-02-28', '2027-03-02', NEW_YORK)).toEqual([
       '02-28 17:00',
@@ -124,13 +132,13 @@ describe('a trip from London to New York in local mode', () => {
   });
 
   test('moves a combination pill at once', () => {
-    const pillData = travel({}, '2027-02-01', '2027-02-02T15:00Z');
+    const pillData = applyZoneChange({}, '2027-02-01', '2027-02-02T15:00Z');
 
     expect(listDueTimes(pillData, '2027-02-02', '2027-02-02', NEW_YORK)).toEqual(['02-02 21:00']);
   });
 
   test('saves the projected pack that is in use', () => {
-    const { packs } = travel({}, '2027-02-01', '2027-03-02T15:00Z');
+    const { packs } = applyZoneChange({}, '2027-02-01', '2027-03-02T15:00Z');
 
     expect(Object.values(packs).map((pack) => pack.status)).toEqual(['finished', 'active']);
   });

@@ -87,7 +87,7 @@ export const selectCurrentDose = createScheduleSelector(getCurrentDose);
 
 export const selectMissedPillAdvice = createScheduleSelector(getMissedPillAdvice);
 
-/** An account that has any record was set up on another device. */
+/** An account with a pack or an entry was set up on another device. */
 export const selectHasCompletedOnboarding = createSelector(
   [selectPacks, selectEntriesByMonth, (state: RootState) => state.pill.isOnboardingSkipped],
   (packs, entriesByMonth, isOnboardingSkipped) =>

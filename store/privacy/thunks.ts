@@ -5,7 +5,7 @@ import { appLockSet, promptClosed, promptOpened } from './privacySlice';
 
 type AuthenticationThunk = AppThunk<Promise<AuthenticationResult>>;
 
-function authenticate(promptMessage: string): AuthenticationThunk {
+function requestAuthentication(promptMessage: string): AuthenticationThunk {
   return async (dispatch, getState, { deviceSecurity }) => {
     if (getState().privacy.transient.isPromptOpen) return 'cancelled';
     dispatch(promptOpened());
@@ -18,12 +18,14 @@ function authenticate(promptMessage: string): AuthenticationThunk {
 }
 
 export function unlockApp(): AuthenticationThunk {
-  return authenticate('Unlock Daypearl');
+  return requestAuthentication('Unlock Daypearl');
 }
 
 export function setAppLock(isEnabled: boolean): AuthenticationThunk {
   return async (dispatch) => {
-    const result = await dispatch(authenticate(`Turn ${isEnabled ? 'on' : 'off'} app lock`));
+    const result = await dispatch(
+      requestAuthentication(`Turn ${isEnabled ? 'on' : 'off'} app lock`),
+    );
     if (result === 'authenticated') dispatch(appLockSet(isEnabled));
     return result;
   };

@@ -22,7 +22,7 @@ async function returnToApp(app, authenticationResult) {
   await setLifecycleStates(app, 'background', 'active');
 }
 
-async function unlock(app) {
+async function unlockApp(app) {
   app.services.deviceSecurity.setAuthenticationResult('authenticated');
   const unlockButton = screen.getAllByRole('button', { name: 'Unlock' }).at(-1);
   await app.applyChange(() => fireEvent.press(unlockButton));
@@ -105,7 +105,7 @@ test('an open dialog is covered, and is back after unlocking', async () => {
 
   await returnToApp(app, 'cancelled');
   expect(screen.queryByRole('button', { name: 'Delete everything' })).toBeNull();
-  await unlock(app);
+  await unlockApp(app);
 
   expect(screen.getByRole('button', { name: 'Delete everything' })).toBeOnTheScreen();
 });
@@ -117,7 +117,7 @@ test('typed text survives the lock', async () => {
   fireEvent.changeText(screen.getByLabelText('Search time zones'), 'osl');
 
   await returnToApp(app, 'cancelled');
-  await unlock(app);
+  await unlockApp(app);
 
   expect(screen.getByLabelText('Search time zones')).toHaveDisplayValue('osl');
 });

@@ -1,10 +1,10 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SECTION_GAP, SECTION_STRIPE_WIDTH, spacing } from '@/constants/spacing';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { getMonth, type CalendarDate, type DateRange } from '@/lib/dates/calendarDate';
 import type { EntryFilter } from '@/lib/journal/filterEntries';
 import type { JournalData } from '@/lib/journal/JournalData';
@@ -33,7 +33,7 @@ export function EntryList({
 }: EntryListProps): ReactElement {
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const listRef = useRef<FlatList<Entry>>(null);
   useScrollToTop(listRef);
 

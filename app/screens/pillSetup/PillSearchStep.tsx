@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -13,6 +12,7 @@ import { TextField } from '@/components/TextField';
 import { colors, tabColors } from '@/constants/colors';
 import type { PillProduct } from '@/constants/pillCatalog';
 import { SECTION_GAP, spacing } from '@/constants/spacing';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useServices } from '@/hooks/useServices';
 import { formatCount } from '@/lib/format/text';
 import { searchCatalog } from '@/lib/pill/searchCatalog';
@@ -29,7 +29,7 @@ export function PillSearchStep({ onSelect, onSkip }: PillSearchStepProps): React
   const { locale } = useServices();
   const [query, setQuery] = useState('');
   // Android draws edge to edge, so the keyboard covers the list instead of resizing it.
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const products = searchCatalog(query, locale.regionCode);
   // Matches come before the custom pill, so that the first ones show above the keyboard.
   const hasMatches = query !== '' && products.length > 0;

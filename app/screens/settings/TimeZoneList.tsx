@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '@/components/EmptyState';
 import { RadioRow } from '@/components/RadioRow';
 import { tabColors } from '@/constants/colors';
 import { SECTION_GAP, spacing } from '@/constants/spacing';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useAppSelector } from '@/hooks/useStore';
 import {
   formatUtcOffset,
@@ -29,7 +29,7 @@ export function TimeZoneList({
   const deviceTimeZone = useAppSelector(selectTimeZone);
   const options = listTimeZoneOptions([selectedTimeZone, deviceTimeZone]);
   // The keyboard covers the list instead of resizing it.
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
 
   return (
     <FlatList
