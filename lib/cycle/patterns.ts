@@ -1,4 +1,5 @@
 import { addDays, type DateRange } from '@/lib/dates/calendarDate';
+import { memoizeByObject } from '@/lib/memoize/memoizeByObject';
 import type { EntryFields } from '@/lib/records/types';
 import { getMoodValence, isWellnessCode } from '@/lib/symptoms/catalog';
 import { listEntrySymptoms } from '@/lib/symptoms/entrySymptoms';
@@ -30,13 +31,13 @@ export function listPatternCycleRanges(periods: Period[]): DateRange[] {
 }
 
 /** Symptoms and negative moods are what self-care can be planned for. */
-function listPatternCodes(entry: EntryFields): string[] {
+const listPatternCodes = memoizeByObject((entry: EntryFields): string[] => {
   const symptomCodes = listEntrySymptoms(entry).map((symptom) => symptom.code);
   return [
     ...symptomCodes.filter((code) => !isWellnessCode(code)),
     ...entry.moods.filter((code) => getMoodValence(code) < 0),
   ];
-}
+});
 
 /** For each code, returns a sparse array from cycle day to the indexes of the cycles that have it. */
 function indexOccurrences(cycles: CycleEntries[]): Map<string, Set<number>[]> {

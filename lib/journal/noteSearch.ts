@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '@/lib/format/normalizeSearchText';
+import { memoizeByObject } from '@/lib/memoize/memoizeByObject';
 import type { EntryFields } from '@/lib/records/types';
 
 /** How many words of the note precede the first match in an excerpt. */
@@ -11,16 +12,7 @@ export interface ExcerptWord {
 }
 
 // Entries are immutable, so each note is normalized once and not on every keystroke.
-const searchTextByEntry = new WeakMap<EntryFields, string>();
-
-function getSearchText(entry: EntryFields): string {
-  let searchText = searchTextByEntry.get(entry);
-  if (searchText === undefined) {
-    searchText = normalizeSearchText(entry.note);
-    searchTextByEntry.set(entry, searchText);
-  }
-  return searchText;
-}
+const getSearchText = memoizeByObject((entry: EntryFields) => normalizeSearchText(entry.note));
 
 function splitWords(text: string): string[] {
   return text.split(/\s+/).filter((word) => word !== '');

@@ -1,9 +1,9 @@
 import { addDays, type CalendarDate } from '@/lib/dates/calendarDate';
 import { MINUTE_MS } from '@/lib/dates/durations';
 import { getLocalDate } from '@/lib/dates/timeZone';
+import { memoizeByObject } from '@/lib/memoize/memoizeByObject';
 
 import { getDoseStatus, ON_TIME_WINDOW_MS } from './doseStatus';
-import { memoizeByObject } from './memoizeByObject';
 import { getSavedPacks } from './savedPacks';
 import { findDoseOnDate, listScheduledDoses } from './scheduledDoses';
 import { getTakeAt } from './takeBy';

@@ -1,11 +1,11 @@
 import { addDays } from '@/lib/dates/calendarDate';
 import { toTimestamp } from '@/lib/dates/timeZone';
 import type { GuidanceTable } from '@/lib/guidance/tableSchema';
+import { memoizeByObject } from '@/lib/memoize/memoizeByObject';
 import { getNextPackId } from '@/lib/records/ids';
 import type { ScheduleSegment, Timestamp } from '@/lib/records/types';
 
 import { getSegment, listDueTimes } from './dueTimes';
-import { memoizeByObject } from './memoizeByObject';
 import { getRegimenLength } from './regimen';
 import type { ScheduledPack } from './types';
 

@@ -1,7 +1,7 @@
 import { addDays, getDaysBetween, type CalendarDate } from '@/lib/dates/calendarDate';
+import { memoizeByObject } from '@/lib/memoize/memoizeByObject';
 import type { Pack } from '@/lib/records/types';
 
-import { memoizeByObject } from './memoizeByObject';
 import { getRegimenLength } from './regimen';
 import type { PillData, ScheduledPack } from './types';
 

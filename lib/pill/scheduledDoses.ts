@@ -1,9 +1,9 @@
 import { getDaysBetween, type CalendarDate, type DateRange } from '@/lib/dates/calendarDate';
 import type { GuidanceTable } from '@/lib/guidance/tableSchema';
+import { memoizeByObject } from '@/lib/memoize/memoizeByObject';
 import type { Dose } from '@/lib/records/types';
 
 import { listDueTimes } from './dueTimes';
-import { memoizeByObject } from './memoizeByObject';
 import { getMissThresholdMs, getTabletCount } from './regimen';
 import { findPackById, listScheduledPacks } from './scheduledPacks';
 import { getTakeBy } from './takeBy';

@@ -1,8 +1,8 @@
 import { PILL_CATALOG, type PillProduct } from '@/constants/pillCatalog';
 import { normalizeSearchText } from '@/lib/format/normalizeSearchText';
+import { memoizeByObject } from '@/lib/memoize/memoizeByObject';
 import type { PillKind } from '@/lib/records/types';
 
-import { memoizeByObject } from './memoizeByObject';
 import { formatRegimen, getTabletCount } from './regimen';
 
 const KIND_KEYWORDS: Record<PillKind, string> = {

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import {
   CALENDAR_HINT_DAYS,
@@ -12,7 +12,7 @@ import {
   MIN_MATCHING_CYCLE_COUNT,
   type CycleEntries,
 } from '@/lib/cycle/patterns';
-import { getMonth, listDates } from '@/lib/dates/calendarDate';
+import { getMonth, listDates, type CalendarDate } from '@/lib/dates/calendarDate';
 import { selectToday } from '@/store/clock/selectors';
 import { selectEntriesByMonth } from '@/store/records/selectors';
 import type { RootState } from '@/store/types';
@@ -22,8 +22,12 @@ import { selectPeriodPrediction, selectPeriods } from './selectors';
 
 const selectPatternCycleRanges = createStableListSelector([selectPeriods], listPatternCycleRanges);
 
+const listCycleDates = weakMapMemoize((startDate: CalendarDate, endDate: CalendarDate) =>
+  listDates({ startDate, endDate }),
+);
+
 const selectPatternCycleDates = createSelector([selectPatternCycleRanges], (ranges) =>
-  ranges.map(listDates),
+  ranges.map(({ startDate, endDate }) => listCycleDates(startDate, endDate)),
 );
 
 // Today's entry is in no completed cycle, so a tap keeps this result and the patterns memoized.

@@ -86,7 +86,9 @@ export function listChangedRows(previous: Shards, next: Shards): [string, unknow
     if (previousGroup === nextGroup) continue;
     for (const key in nextGroup) {
       const value = nextGroup[key];
-      if (!isEqual(previousGroup[key], value)) rows.push([`${groupName}/${key}`, value]);
+      const previousValue = previousGroup[key];
+      if (previousValue === value) continue;
+      if (!isEqual(previousValue, value)) rows.push([`${groupName}/${key}`, value]);
     }
     for (const key in previousGroup) {
       if (nextGroup[key] === undefined) rows.push([`${groupName}/${key}`, undefined]);
