@@ -39,4 +39,6 @@ module.exports = {
   projects: ['ios', 'android'].map(createProjectConfig),
   // The first render in a test file transpiles React Native when the cache is cold.
   testTimeout: 120_000,
+  // Each test file leaves its React Native modules on the heap, so a worker restarts at this size.
+  workerIdleMemoryLimit: '1500MB',
 };

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 import type { TabName } from '@/constants/tabs';
@@ -11,6 +11,9 @@ import { createTestDevice, type TestDevice, type TestDeviceOptions } from './cre
 
 /** The tab view and virtualized lists set state from timers of up to 50 ms. */
 const LIBRARY_TIMER_DELAY_MS = 60;
+
+// The default of 1 s is too short for a whole-app render on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 export interface RenderAppOptions extends TestDeviceOptions {
   /** Writes records or adjusts fakes before the first render. */
