@@ -4,8 +4,8 @@ export function formatNumber(value: number): string {
   return NUMBER_FORMAT.format(value);
 }
 
-/** `capitalize('ear ache')` is "Ear ache". */
-export function capitalize(text: string): string {
+/** `capitalizeFirstLetter('ear ache')` is "Ear ache". */
+export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

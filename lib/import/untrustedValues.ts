@@ -1,4 +1,4 @@
-import { capitalize } from '@/lib/format/text';
+import { capitalizeFirstLetter } from '@/lib/format/text';
 
 // Accessors for parsed JSON and CSV, whose shape is not guaranteed.
 
@@ -36,7 +36,7 @@ export function formatName(name: string): string {
     .replace(/[._-]/g, ' ')
     .trim()
     .toLowerCase();
-  return capitalize(words);
+  return capitalizeFirstLetter(words);
 }
 
 export type NameLookup<Value> = (name: string) => Value | undefined;

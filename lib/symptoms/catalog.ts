@@ -1,6 +1,6 @@
 import { MOODS, type Mood, type Valence } from '@/constants/moods';
 import { SYMPTOMS, WELLNESS_CODES, type SymptomAppearance } from '@/constants/symptoms';
-import { capitalize } from '@/lib/format/text';
+import { capitalizeFirstLetter } from '@/lib/format/text';
 
 const MOODS_BY_CODE = new Map<string, Mood>(Object.entries(MOODS));
 const APPEARANCES_BY_CODE = new Map<string, SymptomAppearance>([
@@ -13,7 +13,7 @@ export function getSymptomAppearance(code: string): SymptomAppearance {
   const appearance = APPEARANCES_BY_CODE.get(code);
   if (appearance !== undefined) return appearance;
   const words = code.replace(/[_.-]+/g, ' ').trim();
-  return { label: capitalize(words), icon: 'tag-outline' };
+  return { label: capitalizeFirstLetter(words), icon: 'tag-outline' };
 }
 
 export function getSymptomLabel(code: string): string {

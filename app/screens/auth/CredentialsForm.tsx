@@ -23,7 +23,7 @@ type RequestName = keyof typeof REQUESTS;
 export function CredentialsForm({ initialEmail }: { initialEmail: string }): ReactElement {
   const navigation = useNavigation();
   const passwordInput = useRef<TextInput>(null);
-  const { authenticate, failure, setFailure, accountSwitchDialog } = useAuthentication();
+  const { submitAuthRequest, failure, setFailure, accountSwitchDialog } = useAuthentication();
   const [latestRequestName, setLatestRequestName] = useState<RequestName>('signIn');
   const form = useForm({
     defaultValues: { email: initialEmail, password: '' },
@@ -32,7 +32,7 @@ export function CredentialsForm({ initialEmail }: { initialEmail: string }): Rea
     listeners: { onChange: () => setFailure(null) },
     onSubmitMeta: { requestName: 'signIn' as RequestName },
     onSubmit: ({ value, meta }) =>
-      authenticate(REQUESTS[meta.requestName](credentialsSchema.cast(value))),
+      submitAuthRequest(REQUESTS[meta.requestName](credentialsSchema.cast(value))),
   });
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
 

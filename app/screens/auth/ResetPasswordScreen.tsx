@@ -24,14 +24,14 @@ import { useAuthentication } from './useAuthentication';
 export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>): ReactElement {
   const { email } = route.params;
   const passwordInput = useRef<TextInput>(null);
-  const { authenticate, failure, setFailure, accountSwitchDialog } = useAuthentication();
+  const { submitAuthRequest, failure, setFailure, accountSwitchDialog } = useAuthentication();
   const form = useForm({
     defaultValues: { code: '', password: '' },
     validationLogic: revalidateLogic(),
     validators: { onDynamic: ({ value }) => getFieldErrors(resetPasswordSchema, value) },
     listeners: { onChange: () => setFailure(null) },
     onSubmit: ({ value }) =>
-      authenticate(resetPassword({ email, ...resetPasswordSchema.cast(value) })),
+      submitAuthRequest(resetPassword({ email, ...resetPasswordSchema.cast(value) })),
   });
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
 

@@ -12,7 +12,7 @@ import type { AppThunk } from '@/store/types';
 import type { AccountFailure } from './describeAccountFailure';
 
 interface Authentication {
-  authenticate: (request: AppThunk<Promise<AuthResult>>) => Promise<void>;
+  submitAuthRequest: (request: AppThunk<Promise<AuthResult>>) => Promise<void>;
   failure: AccountFailure | null;
   setFailure: (failure: AccountFailure | null) => void;
   /** The question to show before a sign-in erases another user's data. */
@@ -36,7 +36,7 @@ export function useAuthentication(): Authentication {
   const [accountSwitch, setAccountSwitch] = useState<{ session: Session; message: string }>();
   const [isSwitching, setIsSwitching] = useState(false);
 
-  async function authenticate(request: AppThunk<Promise<AuthResult>>): Promise<void> {
+  async function submitAuthRequest(request: AppThunk<Promise<AuthResult>>): Promise<void> {
     setFailure(null);
     const result = await dispatch(request);
     if (result.status === 'differentUser') {
@@ -50,7 +50,7 @@ export function useAuthentication(): Authentication {
   async function confirmSwitch(): Promise<void> {
     if (!accountSwitch) return;
     setIsSwitching(true);
-    await authenticate(confirmAccountSwitch(accountSwitch.session));
+    await submitAuthRequest(confirmAccountSwitch(accountSwitch.session));
     setIsSwitching(false);
     setAccountSwitch(undefined);
   }
@@ -62,7 +62,7 @@ export function useAuthentication(): Authentication {
   }
 
   return {
-    authenticate,
+    submitAuthRequest,
     failure,
     setFailure,
     accountSwitchDialog: {

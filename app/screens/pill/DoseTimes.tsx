@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { colors } from '@/constants/colors';
-import { capitalize } from '@/lib/format/text';
+import { capitalizeFirstLetter } from '@/lib/format/text';
 import { isNeededEarly } from '@/lib/pill/takeBy';
 import type { ScheduledDose } from '@/lib/pill/types';
 
@@ -18,7 +18,8 @@ interface DoseTimesProps {
 export function DoseTimes({ dose, onEditTakenAt }: DoseTimesProps): ReactElement {
   const doseText = useDoseText();
   const homeTimeText = useHomeTimeText(dose);
-  const formatValue = (instant: number): string => capitalize(doseText.formatDayAndTime(instant));
+  const formatValue = (instant: number): string =>
+    capitalizeFirstLetter(doseText.formatDayAndTime(instant));
   return (
     <RowGroup>
       <ListRow

@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { SectionCard } from '@/components/SectionCard';
 import { colors, tabColors } from '@/constants/colors';
 import { useAppSelector } from '@/hooks/useStore';
-import { capitalize } from '@/lib/format/text';
+import { capitalizeFirstLetter } from '@/lib/format/text';
 import { selectShiftSteps } from '@/store/pill/noticeSelectors';
 
 import { useDoseText } from './useDoseText';
@@ -25,7 +25,7 @@ export function ShiftSteps(): ReactElement | null {
         {steps.map(({ id, dueAt }) => (
           <ListRow
             key={id}
-            title={capitalize(doseText.formatDay(dueAt))}
+            title={capitalizeFirstLetter(doseText.formatDay(dueAt))}
             value={doseText.formatTime(dueAt)}
             valueColor={tabColors.calendar}
           />

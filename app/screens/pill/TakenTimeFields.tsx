@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { DateTimeField } from '@/components/DateTimeField';
 import { useAppSelector } from '@/hooks/useStore';
 import { getInstant, getLocalDate, getLocalTime } from '@/lib/dates/timeZone';
-import { capitalize } from '@/lib/format/text';
+import { capitalizeFirstLetter } from '@/lib/format/text';
 import { getEarliestTakenAt } from '@/lib/pill/takenAt';
 import type { ScheduledDose } from '@/lib/pill/types';
 import { selectTimeZone, selectToday } from '@/store/clock/selectors';
@@ -28,7 +28,7 @@ export function TakenTimeFields({ dose, takenAt, onChange }: TakenTimeFieldsProp
         label="Day taken"
         mode="date"
         value={date}
-        valueLabel={capitalize(doseText.formatDay(takenAt))}
+        valueLabel={capitalizeFirstLetter(doseText.formatDay(takenAt))}
         minimumDate={getLocalDate(getEarliestTakenAt(dose), timeZone)}
         maximumDate={today}
         onChange={(newDate) => onChange(getInstant(newDate, time, timeZone))}

@@ -7,7 +7,7 @@ import { SectionCard } from '@/components/SectionCard';
 import { tabColors } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { useAppSelector } from '@/hooks/useStore';
-import { capitalize } from '@/lib/format/text';
+import { capitalizeFirstLetter } from '@/lib/format/text';
 import type { NotificationKind } from '@/lib/reminders/types';
 import { selectNow } from '@/store/clock/selectors';
 import {
@@ -49,7 +49,7 @@ export function NextRemindersSection(): ReactElement | null {
           <ListRow
             key={id}
             icon={APPEARANCE_BY_KIND[kind].icon}
-            title={capitalize(doseText.formatDayAndTime(fireAt))}
+            title={capitalizeFirstLetter(doseText.formatDayAndTime(fireAt))}
             subtitle={APPEARANCE_BY_KIND[kind].label}
           />
         ))}
